@@ -1,0 +1,34 @@
+import { memoizeByIdentity } from './records';
+import { foldSearchText, normalizeSearchText, parseQuery } from './searchText';
+import { isWithinLength } from './text';
+
+/** In code points; twice the longest memo. */
+export const MAX_QUERY_LENGTH = 1000;
+
+// Terms contain no whitespace, so a term never matches across two fields.
+function joinSearchFields(record) {
+  return `${record.name ?? record.content}\n${record.reading ?? ''}\n${record.memo}`;
+}
+
+const getFoldedText = memoizeByIdentity((record) => foldSearchText(joinSearchFields(record)));
+const getLiteralText = memoizeByIdentity((record) => normalizeSearchText(joinSearchFields(record)));
+
+/** Fills the cache for one shop or order, so that a later searchNotebook call only compares strings. */
+export function cacheSearchText(record) {
+  getFoldedText(record);
+}
+
+export function isQueryTooLong(query) {
+  return !isWithinLength(query.trim(), MAX_QUERY_LENGTH);
+}
+
+/** Returns the shops and orders that contain every term of `query`, in stored order. */
+export function searchNotebook(notebook, query) {
+  const { terms, isLiteral } = parseQuery(isQueryTooLong(query) ? '' : query);
+  if (terms.length === 0) return { shops: [], orders: [] };
+
+  const getText = isLiteral ? getLiteralText : getFoldedText;
+  const filterRecords = (records) =>
+    terms.reduce((matches, term) => matches.filter((record) => getText(record).includes(term)), records);
+  return { shops: filterRecords(notebook.shops), orders: filterRecords(notebook.orders) };
+}
