@@ -1,0 +1,5 @@
+import { createStyles, radius } from '../../../utils/theme';
+
+export const useStyles = createStyles(() => ({
+  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.md },
+}));

@@ -1,0 +1,15 @@
+import { createStyles, radius, spacing } from '../../../utils/theme';
+
+export const useStyles = createStyles((colors) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingVertical: 2,
+    borderRadius: radius.md,
+    backgroundColor: colors.toast,
+    boxShadow: `0 4px 12px ${colors.raisedShadow}`,
+  },
+  message: { flex: 1, paddingVertical: spacing.sm },
+}));

@@ -1,0 +1,13 @@
+import { column, createStyles, spacing } from '../../../utils/theme';
+
+export const useStyles = createStyles(() => ({
+  scroll: { flex: 1 },
+  fields: { ...column, gap: spacing.lg, paddingVertical: spacing.lg },
+  photoRow: { flexDirection: 'row', alignItems: 'center' },
+  photoPreview: { padding: spacing.md, paddingRight: 0 },
+  photoThumbnail: { width: 64, height: 64 },
+  photoReplace: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', padding: spacing.md },
+  photoRemove: { paddingRight: spacing.sm },
+  photoBusy: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg + spacing.xs },
+  photoBusyText: { flex: 1 },
+}));

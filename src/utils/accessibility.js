@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+export function announce(message) {
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Has the screen reader speak `message` whenever it changes to a non-empty string. */
+export function useAnnouncement(message) {
+  useEffect(() => {
+    if (message) announce(message);
+  }, [message]);
+}
+
+/**
+ * Props that offer `actions` in the screen reader's actions menu. Falsy entries are skipped.
+ *
+ * @param {{ name: string, label: string, onPress: () => void }[]} actions
+ */
+export function getActionProps(actions) {
+  const availableActions = actions.filter(Boolean);
+  return {
+    accessibilityActions: availableActions.map(({ name, label }) => ({ name, label })),
+    onAccessibilityAction: ({ nativeEvent }) =>
+      availableActions.find(({ name }) => name === nativeEvent.actionName)?.onPress(),
+  };
+}
+
+export function joinLabel(...parts) {
+  return parts.filter(Boolean).join(', ');
+}
