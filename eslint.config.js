@@ -74,7 +74,7 @@ module.exports = defineConfig([
   },
   { files: ['test/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
-    files: ['*.config.js', 'dev/metro.config.js', 'dev/tools/**', 'bench/**'],
+    files: ['*.config.js', 'dev/metro.config.js', 'dev/tools/**', 'dev/screenshots/**', 'bench/**'],
     languageOptions: { globals: globals.node },
   },
 ]);

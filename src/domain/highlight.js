@@ -2,6 +2,7 @@ import { foldSearchText, normalizeSearchText } from './searchText';
 
 // Units that fold independently: a character with its marks and, after a non-ASCII character, its trailing spaces.
 const CLUSTER = /[\0-\x7F]\p{M}*|[^][\p{M}ﾞﾟ]*[ \u3000]*/gu;
+const PARTIAL_LATIN_WORD = /^[!-~]* /;
 const EXCERPT_LEAD_LENGTH = 12;
 
 /**
@@ -40,7 +41,8 @@ export function findMatchExcerpt(text, parsedQuery) {
 
     const leadClusters = segments[0].isMatch ? [] : segments[0].text.match(CLUSTER);
     if (leadClusters.length > EXCERPT_LEAD_LENGTH * 2) {
-      segments[0].text = `…${leadClusters.slice(-EXCERPT_LEAD_LENGTH).join('')}`;
+      const lead = leadClusters.slice(-EXCERPT_LEAD_LENGTH).join('');
+      segments[0].text = `…${lead.replace(PARTIAL_LATIN_WORD, '')}`;
     }
     return segments;
   }

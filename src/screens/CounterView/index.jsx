@@ -17,14 +17,23 @@ import { useStyles } from './styles';
 // A taller photo is letterboxed, so that it cannot push the next order far off screen.
 const MIN_PHOTO_ASPECT_RATIO = 3 / 4;
 
+/** Japanese text may wrap after any character. As separate elements, "味噌ラーメン 麺かため" wraps at its space. */
+function splitPhrases(text) {
+  return /[\u3041-\u9FFF]/.test(text) ? text.match(/\S+\s*/g) : [text];
+}
+
 function CounterOrder({ order }) {
   const styles = useStyles();
   const photo = useNotebookStore((state) => selectPhoto(state, order.photoId));
   return (
     <View accessible testID="counter-order" style={styles.order}>
-      <AppText variant="counter" isBold maxFontSizeMultiplier={1.5}>
-        {order.content}
-      </AppText>
+      <View style={styles.phrases}>
+        {splitPhrases(order.content).map((phrase, index) => (
+          <AppText key={index} variant="counter" isBold maxFontSizeMultiplier={1.5} style={styles.phrase}>
+            {phrase}
+          </AppText>
+        ))}
+      </View>
       {order.memo !== '' && (
         <AppText variant="title" color="textSecondary">
           {order.memo}

@@ -81,7 +81,7 @@ function NoResults({ query }) {
     >
       {!isTooLong && (
         <Button
-          variant="tinted"
+          isStandalone
           icon="add"
           label={t('search.addAsShop')}
           onPress={() => navigation.navigate('ShopForm', { name: query })}

@@ -51,10 +51,8 @@ export default function HomeScreen({ navigation }) {
             </>
           ) : (
             <EmptyState icon="restaurant-outline" title={t('home.emptyTitle')} message={t('home.emptyMessage')}>
-              <View style={styles.emptyActions}>
-                <Button icon="add" label={t('home.addShop')} onPress={openShopForm} />
-                <Button variant="plain" label={t('backup.restore')} onPress={startRestore} />
-              </View>
+              <Button isStandalone icon="add" label={t('home.addShop')} onPress={openShopForm} />
+              <Button variant="plain" label={t('backup.restore')} onPress={startRestore} />
             </EmptyState>
           )}
         </View>

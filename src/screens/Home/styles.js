@@ -10,7 +10,6 @@ export const useStyles = createStyles((colors) => ({
   body: { flex: 1 },
   results: { ...StyleSheet.absoluteFill, backgroundColor: colors.background },
   searching: { paddingTop: spacing.xl * 2 },
-  emptyActions: { gap: spacing.sm },
 
   searchField: {
     flexDirection: 'row',

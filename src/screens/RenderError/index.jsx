@@ -16,7 +16,7 @@ export default function RenderErrorScreen({ resetErrorBoundary }) {
         title={t('errors.unexpected.title')}
         message={t('errors.unexpected.message')}
       >
-        <Button icon="refresh" label={t('common.retry')} onPress={() => resetErrorBoundary()} />
+        <Button isStandalone icon="refresh" label={t('common.retry')} onPress={() => resetErrorBoundary()} />
       </EmptyState>
     </OverlayHost>
   );

@@ -1,11 +1,11 @@
 import { useLayoutEffect } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '../../utils/ServicesContext';
 import { SWIPE_ACTION_WIDTH, useStyles } from './styles';
-import SwipeUnderlay from './SwipeUnderlay';
+import { AdvanceLabel, SwipeButtons } from './SwipeControls';
 
 const ACTIVATION_DISTANCE = 12;
 const COMMIT_DISTANCE = 64;
@@ -15,7 +15,7 @@ const BACK_GESTURE_WIDTH = 32;
 const SLIDE = { duration: 160 };
 
 /**
- * A right swipe runs `advanceAction`, if there is one. A left swipe reveals `actions` as buttons.
+ * A right swipe runs `advanceAction`, if there is one. A left swipe slides `actions` in as buttons.
  *
  * @param {boolean} isSwiped True from the start of a swipe until the row has closed.
  * @param setSwipedId The list's state setter for the id of the swiped row.
@@ -71,17 +71,16 @@ export default function SwipeRow({ id, isSwiped, actions, advanceAction, setSwip
       scheduleOnRN(finishSwipe, isCompleted && !isFromEdge.get() ? event.translationX : 0, startOffset.get() < 0);
     });
 
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: Math.max(offset.get(), 0) }] }));
 
   return (
-    <>
-      {isSwiped && <SwipeUnderlay offset={offset} actions={actions} advanceAction={advanceAction} onClose={close} />}
-      <GestureDetector gesture={pan}>
-        <Animated.View style={slideStyle}>
-          {children}
-          {isSwiped && <Pressable aria-hidden style={styles.cover} onPress={close} />}
-        </Animated.View>
-      </GestureDetector>
-    </>
+    <GestureDetector gesture={pan}>
+      <View collapsable={false}>
+        {isSwiped && <AdvanceLabel offset={offset} initialAction={advanceAction} />}
+        <Animated.View style={slideStyle}>{children}</Animated.View>
+        {isSwiped && <Pressable aria-hidden style={styles.cover} onPress={close} />}
+        {isSwiped && <SwipeButtons offset={offset} openOffset={openOffset} initialActions={actions} onClose={close} />}
+      </View>
+    </GestureDetector>
   );
 }

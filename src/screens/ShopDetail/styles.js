@@ -40,7 +40,7 @@ export const useStyles = createStyles((colors) => ({
     gap: spacing.xs + 2,
     paddingLeft: spacing.lg,
   },
-  swipeActions: { ...StyleSheet.absoluteFill, flexDirection: 'row', justifyContent: 'flex-end' },
+  swipeActions: { position: 'absolute', top: 0, right: 0, bottom: 0, flexDirection: 'row' },
   swipeAction: { width: SWIPE_ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 2 },
 
   toastArea: { position: 'absolute', left: 0, right: 0, bottom: spacing.sm, pointerEvents: 'box-none' },

@@ -9,8 +9,18 @@ import { useStyles } from './styles';
  * @param {'filled' | 'tinted' | 'plain'} variant
  * @param {string} tone One of TONES; any colour token for the plain variant.
  * @param {boolean} isBusy Shows a spinner and ignores presses.
+ * @param {boolean} isStandalone Gives a comfortable width to a button that its parent does not stretch.
  */
-export default function Button({ label, icon, variant = 'filled', tone = 'primary', isBusy = false, style, onPress }) {
+export default function Button({
+  label,
+  icon,
+  variant = 'filled',
+  tone = 'primary',
+  isBusy = false,
+  isStandalone,
+  style,
+  onPress,
+}) {
   const styles = useStyles();
   const { colors } = useTheme();
   const color = variant === 'filled' ? 'onFilled' : tone;
@@ -21,7 +31,7 @@ export default function Button({ label, icon, variant = 'filled', tone = 'primar
       label={label}
       aria-busy={isBusy}
       disabled={isBusy}
-      style={[styles.button, { backgroundColor }, style]}
+      style={[styles.button, isStandalone && styles.standalone, { backgroundColor }, style]}
       onPress={onPress}
     >
       {isBusy ? <ActivityIndicator color={colors[color]} /> : icon && <Icon name={icon} size={19} color={color} />}

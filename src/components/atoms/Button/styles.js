@@ -6,9 +6,9 @@ export const useStyles = createStyles(() => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs + 2,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
     borderRadius: radius.md,
   },
+  standalone: { minWidth: 200, maxWidth: '100%', paddingHorizontal: spacing.lg },
   label: { flexShrink: 1 },
 }));

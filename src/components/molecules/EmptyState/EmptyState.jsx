@@ -24,7 +24,7 @@ export default function EmptyState({ icon, tone, title, message, children }) {
           {message}
         </AppText>
       </View>
-      {children}
+      <View style={styles.actions}>{children}</View>
       <View style={styles.spaceBelow} />
     </ScrollView>
   );

@@ -5,5 +5,6 @@ export const useStyles = createStyles(() => ({
   // The content sits above the centre, where an open keyboard leaves it visible.
   spaceAbove: { flexGrow: 1 },
   spaceBelow: { flexGrow: 2 },
+  actions: { width: '100%', maxWidth: 400, gap: spacing.md, alignItems: 'center' },
   text: { width: '100%', maxWidth: 360, gap: spacing.sm, paddingVertical: spacing.xl, paddingHorizontal: spacing.sm },
 }));

@@ -10,7 +10,7 @@ import { useStyles } from './styles';
  *
  * @param {boolean} isBelowStatusBar Omits the top safe area inset.
  */
-export default function Header({ leading, title, trailing, isBelowStatusBar, children }) {
+export default function Header({ leading, title, trailing, isTitleCentered, isBelowStatusBar, children }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -25,7 +25,14 @@ export default function Header({ leading, title, trailing, isBelowStatusBar, chi
           {leading}
           <View style={[styles.title, !leading && styles.firstTitle]}>
             {title && (
-              <AppText role="heading" variant="title" color="onHeader" isBold numberOfLines={2}>
+              <AppText
+                role="heading"
+                variant={isTitleCentered ? 'headline' : 'title'}
+                isCentered={isTitleCentered}
+                color="onHeader"
+                isBold
+                numberOfLines={2}
+              >
                 {title}
               </AppText>
             )}

@@ -10,6 +10,6 @@ export const useStyles = createStyles(() => ({
     minHeight: TOUCH_TARGET,
     marginHorizontal: -spacing.xs,
   },
-  title: { flex: 1, paddingLeft: 2 },
+  title: { flexGrow: 1, flexShrink: 1, paddingLeft: 2 },
   firstTitle: { paddingLeft: spacing.xs },
 }));

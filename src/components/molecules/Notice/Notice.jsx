@@ -23,7 +23,7 @@ export default function Notice({ tone = 'warning', title, message, actionLabel, 
           {message && <AppText variant="footnote">{message}</AppText>}
         </View>
       </View>
-      {actionLabel && <Button tone={tone} label={actionLabel} onPress={onAction} />}
+      {actionLabel && <Button tone={tone} label={actionLabel} style={styles.action} onPress={onAction} />}
     </View>
   );
 }

@@ -1,7 +1,17 @@
 import { createStyles, radius, spacing } from '../../../utils/theme';
 
 export const useStyles = createStyles(() => ({
-  notice: { gap: spacing.md, padding: spacing.md, borderWidth: 1, borderRadius: radius.md },
-  summary: { flexDirection: 'row', gap: spacing.sm },
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderRadius: radius.md,
+  },
+  // The action sits beside the text if it fits, and otherwise fills its own line.
+  summary: { flexGrow: 100, flexShrink: 1, flexBasis: 190, flexDirection: 'row', gap: spacing.sm },
+  action: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.md },
   text: { flex: 1, gap: 2 },
 }));

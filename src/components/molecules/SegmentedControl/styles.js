@@ -7,7 +7,7 @@ export const useStyles = createStyles((colors) => ({
     borderRadius: radius.md,
     backgroundColor: colors.textSecondaryTint,
   },
-  segment: { flexGrow: 1, minWidth: '25%', padding: spacing.xs },
+  segment: { flexGrow: 1, minWidth: '30%', padding: spacing.xs },
   face: {
     flexGrow: 1,
     flexDirection: 'row',

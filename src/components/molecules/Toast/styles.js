@@ -5,7 +5,7 @@ export const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.sm,
     paddingVertical: 2,
     borderRadius: radius.md,
     backgroundColor: colors.toast,

@@ -33,9 +33,17 @@ export default function FormLayout({ form, title, isBusy, secondaryButton, child
       <Header
         title={title}
         isBelowStatusBar={IS_FORM_BELOW_STATUS_BAR}
-        trailing={
-          <Button variant="plain" tone="onHeader" label={t('common.cancel')} onPress={() => navigation.goBack()} />
+        isTitleCentered
+        leading={
+          <Button
+            variant="plain"
+            tone="onHeader"
+            label={t('common.cancel')}
+            style={styles.cancel}
+            onPress={() => navigation.goBack()}
+          />
         }
+        trailing={<View style={styles.titleSpacer} />}
       />
       <KeyboardAwareScrollView
         bottomOffset={barHeight - insets.bottom + FIELD_FOOTER_HEIGHT}

@@ -1,0 +1,8 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+const config = getDefaultConfig(__dirname);
+// src/, the fakes in test/ and node_modules/ are outside this project root.
+config.watchFolders = [path.resolve(__dirname, '..')];
+
+module.exports = config;
