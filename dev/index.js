@@ -1,8 +1,12 @@
 import { registerRootComponent } from 'expo';
 import App from '../src/App';
 import { createBrowserServices } from './browserServices';
+import { emulateFontScale } from './emulateFontScale';
 
-createBrowserServices(new URLSearchParams(window.location.search)).then(
+const urlParams = new URLSearchParams(window.location.search);
+if (urlParams.has('fontScale')) emulateFontScale(Number(urlParams.get('fontScale')));
+
+createBrowserServices(urlParams).then(
   (services) =>
     registerRootComponent(function Root() {
       return <App services={services} />;

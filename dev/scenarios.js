@@ -38,6 +38,13 @@ function delayBy(delayMs, operation) {
 export const SCENARIOS = {
   empty() {},
   sample: ({ disk }) => installNotebook(disk, createSampleNotebook()),
+  unviewed({ disk }) {
+    const notebook = createSampleNotebook();
+    return installNotebook(disk, {
+      ...notebook,
+      shops: notebook.shops.map((shop) => ({ ...shop, lastViewedAt: null })),
+    });
+  },
   longest: ({ disk }) => installNotebook(disk, createLongestNotebook()),
 
   async generated({ disk, urlParams }) {

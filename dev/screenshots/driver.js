@@ -4,7 +4,7 @@ import ja from '../../src/i18n/ja';
 import { uploadFile } from '../../test/e2e/gestures';
 
 /** Operates the preview by i18n key, so that one definition of a state serves both languages. */
-export function createDriver(page, locale) {
+export function createDriver(page, locale, fontScale) {
   const getString = (key) => get({ en, ja }[locale], key);
   const getButton = (key) => page.getByRole('button', { name: getString(key), exact: true }).last();
 
@@ -13,10 +13,15 @@ export function createDriver(page, locale) {
     getString,
     press: (key) => getButton(key).click(),
     fill: (key, text) => page.getByLabel(getString(key), { exact: true }).last().fill(text),
-    search: (text) => driver.fill('search.placeholder', text),
+    search: (text) => driver.fill('search.label', text),
     selectManualSort: () => page.getByRole('radio', { name: getString('home.sortModes.manual') }).click(),
     getRow: (testId, text) => page.getByTestId(testId).filter({ hasText: text }).first(),
     waitForText: (key) => page.getByText(getString(key)).last().waitFor(),
+
+    async launch(scenario) {
+      await page.goto(`/?scenario=${scenario}&fontScale=${fontScale}`);
+      await page.getByRole('heading').first().waitFor();
+    },
 
     /** By search, which reaches a row at any list length and text size. */
     async openShop(name) {

@@ -24,7 +24,7 @@ const openRowMenu = (driver) => longPress(driver.page.getByTestId('shop-row').fi
 const saveBackup = (driver) => driver.saveBackup();
 const restoreOwnBackupInto = (scenario) => async (driver) => {
   const backupPath = await driver.saveBackup();
-  await driver.page.goto(`/?scenario=${scenario}`);
+  await driver.launch(scenario);
   if (scenario !== 'empty') await driver.press('settings.title');
   await driver.restoreBackup(backupPath);
 };

@@ -46,8 +46,14 @@ export function createBackupTransfer({ File, Directory, Paths }, sharing, platfo
       // Cloud providers label tar files inconsistently, so no MIME type is filtered out.
       const { canceled, result } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
       if (canceled) return null;
-      checkBackupLimit('archiveBytes', result.size);
-      return importPickedFile(result);
+      const pickedUri = result.uri;
+      try {
+        checkBackupLimit('archiveBytes', result.size);
+        return await importPickedFile(result);
+      } catch (error) {
+        if (platform === 'ios') deleteIfExists(new File(pickedUri));
+        throw error;
+      }
     },
   };
 }

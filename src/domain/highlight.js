@@ -1,52 +1,61 @@
-import { foldSearchText, normalizeSearchText } from './searchText';
+import { foldSearchText } from './searchText';
+import { normalizeText } from './text';
 
-// Units that fold independently: a character with its marks and, after a non-ASCII character, its trailing spaces.
-const CLUSTER = /[\0-\x7F]\p{M}*|[^][\p{M}ﾞﾟ]*[ \u3000]*/gu;
+// Units that fold independently of their neighbours: a character with its marks and trailing spaces.
+const CLUSTER = /[^][\p{M}ﾞﾟ]*[ \u3000]*/gu;
 const PARTIAL_LATIN_WORD = /^[!-~]* /;
-const EXCERPT_LEAD_LENGTH = 12;
+const MAX_UNCUT_LEAD_LENGTH = 24;
+const CUT_LEAD_LENGTH = 10;
 
-/**
- * Splits `text` into runs that do or do not match.
- *
- * @param parsedQuery The result of parseQuery.
- * @returns {{ text: string, isMatch: boolean }[]}
- */
-export function splitByMatches(text, { terms, isLiteral }) {
-  const clusters = text.match(CLUSTER) ?? [];
-  const foldedClusters = clusters.map(isLiteral ? normalizeSearchText : foldSearchText);
-  const foldedText = foldedClusters.join('');
-  const clusterIndexByOffset = foldedClusters.flatMap((folded, index) => Array(folded.length).fill(index));
-
-  const matchFlags = clusters.map(() => false);
-  for (const term of terms) {
-    for (let offset = foldedText.indexOf(term); offset >= 0; offset = foldedText.indexOf(term, offset + term.length)) {
-      matchFlags.fill(true, clusterIndexByOffset[offset], clusterIndexByOffset[offset + term.length - 1] + 1);
-    }
+/** One flag for each UTF-16 unit of `line`: whether it is part of a match. */
+function flagMatches(line, terms, fold) {
+  let foldedLine = '';
+  // For each unit of foldedLine, the range of `line` that produced it.
+  const sourceRanges = [];
+  for (const { 0: cluster, index } of line.matchAll(CLUSTER)) {
+    foldedLine += fold(cluster);
+    const range = { start: index, end: index + cluster.trimEnd().length };
+    while (sourceRanges.length < foldedLine.length) sourceRanges.push(range);
   }
 
+  const flags = Array(line.length).fill(false);
+  for (const term of terms) {
+    for (let offset = foldedLine.indexOf(term); offset >= 0; offset = foldedLine.indexOf(term, offset + term.length)) {
+      flags.fill(true, sourceRanges[offset].start, sourceRanges[offset + term.length - 1].end);
+    }
+  }
+  return flags;
+}
+
+function splitByFlags(line, flags) {
   const segments = [];
-  clusters.forEach((cluster, index) => {
-    const lastSegment = segments[segments.length - 1];
-    if (lastSegment?.isMatch === matchFlags[index]) lastSegment.text += cluster;
-    else segments.push({ text: cluster, isMatch: matchFlags[index] });
+  flags.forEach((isMatch, index) => {
+    if (isMatch === flags[index - 1]) segments[segments.length - 1].text += line[index];
+    else segments.push({ text: line[index], isMatch });
   });
   return segments;
 }
 
-/** The segments of the first line of `text` that matches, cut so that the match is near the start, or null. */
-export function findMatchExcerpt(text, parsedQuery) {
-  for (const line of text.split('\n')) {
-    const segments = splitByMatches(line, parsedQuery);
-    if (!segments.some((segment) => segment.isMatch)) continue;
+function cutLead(text) {
+  const clusters = text.match(CLUSTER);
+  if (clusters.length <= MAX_UNCUT_LEAD_LENGTH) return text;
+  return `…${clusters.slice(-CUT_LEAD_LENGTH).join('').replace(PARTIAL_LATIN_WORD, '')}`;
+}
 
-    const leadClusters = segments[0].isMatch ? [] : segments[0].text.match(CLUSTER);
-    if (leadClusters.length > EXCERPT_LEAD_LENGTH * 2) {
-      const lead = leadClusters.slice(-EXCERPT_LEAD_LENGTH).join('');
-      segments[0].text = `…${lead.replace(PARTIAL_LATIN_WORD, '')}`;
-    }
-    return segments;
-  }
-  return null;
+/**
+ * The first line of `text` that matches, cut so that the match is near its start, or null.
+ *
+ * @param parsedQuery The result of parseQuery.
+ * @returns {{ text: string, isMatch: boolean }[] | null}
+ */
+export function findMatchExcerpt(text, { terms, isLiteral }) {
+  const fold = isLiteral ? normalizeText : foldSearchText;
+  const line = text.split('\n').find((candidate) => terms.some((term) => fold(candidate).includes(term)));
+  if (line === undefined) return null;
+
+  const segments = splitByFlags(line, flagMatches(line, terms, fold));
+  if (segments.length > 1 && !segments[0].isMatch) segments[0].text = cutLead(segments[0].text);
+  return segments;
 }
 
 export function joinSegments(segments) {

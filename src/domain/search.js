@@ -1,6 +1,6 @@
 import { memoizeByIdentity } from './records';
-import { foldSearchText, normalizeSearchText, parseQuery } from './searchText';
-import { isWithinLength } from './text';
+import { foldSearchText, parseQuery } from './searchText';
+import { isWithinLength, normalizeText } from './text';
 
 /** In code points; twice the longest memo. */
 export const MAX_QUERY_LENGTH = 1000;
@@ -11,7 +11,7 @@ function joinSearchFields(record) {
 }
 
 const getFoldedText = memoizeByIdentity((record) => foldSearchText(joinSearchFields(record)));
-const getLiteralText = memoizeByIdentity((record) => normalizeSearchText(joinSearchFields(record)));
+const getLiteralText = memoizeByIdentity((record) => normalizeText(joinSearchFields(record)));
 
 /** Fills the cache for one shop or order, so that a later searchNotebook call only compares strings. */
 export function cacheSearchText(record) {

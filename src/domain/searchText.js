@@ -17,33 +17,30 @@ const REPLACED_CHARACTER = new RegExp(`[${[...REPLACEMENTS.keys()].join('')}]`, 
 
 // Apostrophes, middle dots, hyphens and variation selectors.
 const IGNORED_CHARACTER = /['‘’ʼ`′・·•\-‐‒–—―−\uFE00-\uFE0F\u{E0100}-\u{E01EF}]/gu;
+// "´", a common substitute for an apostrophe, as normalizeText leaves it.
+const NORMALIZED_ACUTE_ACCENT = / \u0301/g;
 // Spaces between Japanese words are optional. Between Latin words they are kept, so "tea" skips "white americano".
 const SPACE_AFTER_JAPANESE = /([\u3041-\u30FF\u4E00-\u9FFF]) +/g;
 
 function foldSpelling(normalizedText) {
-  return deburr(normalizedText.normalize('NFD'))
+  return deburr(normalizedText.replace(NORMALIZED_ACUTE_ACCENT, '').normalize('NFD'))
     .normalize('NFC')
     .replace(REPLACED_CHARACTER, (character) => REPLACEMENTS.get(character))
     .replace(IGNORED_CHARACTER, '')
     .replace(SPACE_AFTER_JAPANESE, '$1');
 }
 
-// NFKD would turn the acute accent, a common substitute for an apostrophe, into a space and a combining mark.
-export function normalizeSearchText(text) {
-  return normalizeText(text.replace(/´/g, "'"));
-}
-
-/** normalizeSearchText, plus Latin accents, variant kanji, wave dashes and ignored punctuation. */
+/** normalizeText, plus Latin accents, variant kanji, wave dashes and ignored punctuation. */
 export function foldSearchText(text) {
-  return foldSpelling(normalizeSearchText(text));
+  return foldSpelling(normalizeText(text));
 }
 
 /**
  * Splits `query` into folded terms. A query of ignored punctuation only would fold to nothing, so it is matched
- * literally instead (`isLiteral`), against normalizeSearchText.
+ * literally instead (`isLiteral`), against normalizeText.
  */
 export function parseQuery(query) {
-  const words = normalizeSearchText(cleanLine(query)).split(/\s+/).filter(Boolean);
+  const words = normalizeText(cleanLine(query)).split(/\s+/).filter(Boolean);
   const terms = words.map(foldSpelling).filter(Boolean);
   const isLiteral = terms.length === 0;
   return { terms: [...new Set(isLiteral ? words : terms)], isLiteral };

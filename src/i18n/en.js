@@ -34,7 +34,8 @@ export default {
     sortModes: { gojuon: 'Gojūon', added: 'Added', manual: 'Manual' },
   },
   search: {
-    placeholder: 'Search shops, orders and memos',
+    label: 'Search shops, orders and memos',
+    placeholder: 'Search shops, orders, memos',
     clear: 'Clear search',
     shops: 'Shops',
     orders: 'Orders',
@@ -59,7 +60,7 @@ export default {
     counterView: 'Counter view',
     emptyTitle: 'No orders yet.\nAdd your usual.',
     emptyMessage: 'Type or paste several at once, one per line.',
-    swipeHint: 'Swipe an order right to move it along,\nor left for more choices.',
+    swipeHint: 'Swipe right to move an order along, left for more.',
     expandMemo: 'Shows or hides the whole memo',
   },
   order: {
@@ -86,9 +87,9 @@ export default {
   },
   form: {
     name: 'Shop name',
-    namePlaceholder: 'Where do you always go?',
+    namePlaceholder: 'e.g. Harbor Coffee',
     orders: 'Orders',
-    ordersPlaceholder: 'e.g. Miso ramen',
+    ordersPlaceholder: 'e.g. Oat flat white',
     ordersHint: 'One per line',
     state: 'Save as',
     reading: 'Reading in kana',

@@ -7,6 +7,7 @@ import { useShallow } from 'zustand/react/shallow';
 import AppText from '../../components/atoms/AppText/AppText';
 import IconButton from '../../components/atoms/IconButton/IconButton';
 import PhotoImage from '../../components/atoms/PhotoImage/PhotoImage';
+import PhraseText from '../../components/atoms/PhraseText/PhraseText';
 import { useTranslation } from '../../i18n';
 import { selectPhoto, selectShop, selectUsualOrders } from '../../store/selectors';
 import { useNotebookStore } from '../../store/StoreContext';
@@ -17,23 +18,12 @@ import { useStyles } from './styles';
 // A taller photo is letterboxed, so that it cannot push the next order far off screen.
 const MIN_PHOTO_ASPECT_RATIO = 3 / 4;
 
-/** Japanese text may wrap after any character. As separate elements, "味噌ラーメン 麺かため" wraps at its space. */
-function splitPhrases(text) {
-  return /[\u3041-\u9FFF]/.test(text) ? text.match(/\S+\s*/g) : [text];
-}
-
 function CounterOrder({ order }) {
   const styles = useStyles();
   const photo = useNotebookStore((state) => selectPhoto(state, order.photoId));
   return (
     <View accessible testID="counter-order" style={styles.order}>
-      <View style={styles.phrases}>
-        {splitPhrases(order.content).map((phrase, index) => (
-          <AppText key={index} variant="counter" isBold maxFontSizeMultiplier={1.5} style={styles.phrase}>
-            {phrase}
-          </AppText>
-        ))}
-      </View>
+      <PhraseText text={order.content} variant="counter" isBold maxFontSizeMultiplier={1.25} />
       {order.memo !== '' && (
         <AppText variant="title" color="textSecondary">
           {order.memo}

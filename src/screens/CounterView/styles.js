@@ -5,8 +5,6 @@ export const useStyles = createStyles((colors) => ({
   bar: { ...column, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
   shopName: { flex: 1, paddingLeft: spacing.sm },
   order: { gap: spacing.md, paddingVertical: spacing.xl, paddingHorizontal: spacing.sm },
-  phrases: { flexDirection: 'row', flexWrap: 'wrap' },
-  phrase: { maxWidth: '100%' },
   photo: { width: '100%' },
   divider: { height: 1, marginHorizontal: spacing.sm, backgroundColor: colors.border },
 }));

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import AppText from '../../components/atoms/AppText/AppText';
 import Avatar from '../../components/atoms/Avatar/Avatar';
@@ -12,9 +12,12 @@ import { useShopPressProps } from './ShopMenuProvider';
 import { useStyles } from './styles';
 import { useShopSummary } from './useShopSummary';
 
+const TILE_WIDTH = 74;
+
 const RecentShop = memo(function RecentShop({ shopId }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const getShopPressProps = useShopPressProps();
   const { shop, usualCount } = useShopSummary(shopId);
   if (!shop) return null;
@@ -22,7 +25,7 @@ const RecentShop = memo(function RecentShop({ shopId }) {
   return (
     <Touchable
       label={t('home.recentShop', { name: shop.name })}
-      style={styles.recentShop}
+      style={[styles.recentShop, { width: TILE_WIDTH * Math.max(fontScale, 1) }]}
       {...getShopPressProps(shop, usualCount > 0)}
     >
       <Avatar shop={shop} size={56} />

@@ -45,7 +45,7 @@ export default function SearchField({ onQueryChange }) {
       <TextInput
         ref={inputRef}
         role="searchbox"
-        aria-label={t('search.placeholder')}
+        aria-label={t('search.label')}
         placeholder={t('search.placeholder')}
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -15,8 +15,6 @@ export default function ShopListHeader({ sortMode, onGrow }) {
   const heightRef = useRef(null);
 
   function reportGrowth({ nativeEvent: { layout } }) {
-    // A detached screen reports a height of 0.
-    if (layout.height === 0) return;
     if (heightRef.current !== null && layout.height > heightRef.current) onGrow(layout.height - heightRef.current);
     heightRef.current = layout.height;
   }

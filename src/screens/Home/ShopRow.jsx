@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Avatar from '../../components/atoms/Avatar/Avatar';
 import Badge from '../../components/atoms/Badge/Badge';
 import Card from '../../components/atoms/Card/Card';
@@ -12,6 +12,9 @@ import { joinLabel } from '../../utils/accessibility';
 import { useShopPressProps } from './ShopMenuProvider';
 import { useStyles } from './styles';
 import { useShopSummary } from './useShopSummary';
+
+// With less room than this at the default text size, the badge wraps below the text.
+const MIN_TEXT_WIDTH = 110;
 
 /** In search results, the subtitle is the matching line of the memo or, if the name does not match, the reading. */
 function getRowSegments(shop, subtitle, parsedQuery) {
@@ -30,6 +33,7 @@ function getRowSegments(shop, subtitle, parsedQuery) {
 function ShopRow({ shopId, parsedQuery, moveActions }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const getShopPressProps = useShopPressProps();
   const { shop, usualCount, firstUsual } = useShopSummary(shopId);
   if (!shop) return null;
@@ -47,7 +51,7 @@ function ShopRow({ shopId, parsedQuery, moveActions }) {
       >
         <Avatar shop={shop} />
         <View style={styles.rowContent}>
-          <View style={styles.rowText}>
+          <View style={[styles.rowText, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
             <HighlightedText testID="shop-name" segments={segments.name} variant="headline" isBold numberOfLines={2} />
             <HighlightedText
               segments={segments.subtitle}

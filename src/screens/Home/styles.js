@@ -34,14 +34,13 @@ export const useStyles = createStyles((colors) => ({
   // The strip scrolls under the column's padding, to the edges of the screen.
   recentStrip: { marginHorizontal: -spacing.lg },
   recentStripContent: { gap: spacing.xs, paddingHorizontal: spacing.sm },
-  recentShop: { width: 74, alignItems: 'center', gap: spacing.xs },
+  recentShop: { alignItems: 'center', gap: spacing.xs },
   recentName: { alignSelf: 'stretch' },
   sortControl: { paddingTop: spacing.md },
 
   card: { flexDirection: 'row', marginBottom: spacing.sm },
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   rowBesideHandle: { paddingRight: 0 },
-  // With large text the badge wraps below the name.
   rowContent: {
     flex: 1,
     flexDirection: 'row',
@@ -50,7 +49,7 @@ export const useStyles = createStyles((colors) => ({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  rowText: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: 2 },
+  rowText: { flexGrow: 1, flexShrink: 1, gap: 2 },
   resultThumbnail: { width: 48, height: 48 },
   resultText: { flex: 1, gap: 2 },
   resultFooter: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },

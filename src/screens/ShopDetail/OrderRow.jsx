@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import AppText from '../../components/atoms/AppText/AppText';
 import Card from '../../components/atoms/Card/Card';
 import PhotoImage from '../../components/atoms/PhotoImage/PhotoImage';
+import PhraseText from '../../components/atoms/PhraseText/PhraseText';
 import Touchable from '../../components/atoms/Touchable/Touchable';
 import { ORDER_STATES } from '../../domain/notebook';
 import { getNextState } from '../../domain/orders';
@@ -75,9 +76,12 @@ function OrderRow({ order, isHighlighted, isSwiped, setSwipedOrderId }) {
             onPress={() => navigation.navigate('OrderForm', { shopId, orderId })}
             {...getActionProps(actions)}
           >
-            <AppText testID="order-content" variant={isUsual ? 'usualOrder' : 'headline'} isBold={isUsual}>
-              {order.content}
-            </AppText>
+            <PhraseText
+              testID="order-content"
+              text={order.content}
+              variant={isUsual ? 'usualOrder' : 'headline'}
+              isBold={isUsual}
+            />
             {memoLine !== '' && (
               <AppText variant="footnote" color="textSecondary" numberOfLines={1}>
                 {memoLine}

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import Notice from '../../components/molecules/Notice/Notice';
 import { useTranslation } from '../../i18n';
 import { useActions, useNotebookStore } from '../../store/StoreContext';
@@ -14,7 +14,7 @@ function RetryNotice({ errorCode }) {
   const [hasRetried, setHasRetried] = useState(false);
 
   return (
-    <View style={styles.saveFailure}>
+    <ScrollView style={styles.saveFailure} contentContainerStyle={styles.saveFailureContent}>
       <Notice
         tone="danger"
         title={t(hasRetried ? 'saveFailure.retryFailedTitle' : 'saveFailure.title')}
@@ -22,7 +22,7 @@ function RetryNotice({ errorCode }) {
         actionLabel={t('common.retry')}
         onAction={() => flushSaves().then(() => setHasRetried(true))}
       />
-    </View>
+    </ScrollView>
   );
 }
 

@@ -9,6 +9,8 @@ import { useServices } from '../../../utils/ServicesContext';
 import { flattenSections } from '../SectionedList/SectionedList';
 import SectionHeader from '../SectionHeader/SectionHeader';
 
+const DRAGGED_CELL_STYLE = { opacity: 0.96 };
+
 function createItems(sections) {
   return flattenSections(
     sections.map(({ rows, ...section }) => ({
@@ -60,6 +62,7 @@ export default function SortableList({ sections, renderRow, onMove, ...listProps
       data={items}
       extraData={dropCount}
       panGesture={panGesture}
+      cellAnimations={DRAGGED_CELL_STYLE}
       windowSize={5}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) =>

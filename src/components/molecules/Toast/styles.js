@@ -3,6 +3,8 @@ import { createStyles, radius, spacing } from '../../../utils/theme';
 export const useStyles = createStyles((colors) => ({
   toast: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
@@ -11,5 +13,5 @@ export const useStyles = createStyles((colors) => ({
     backgroundColor: colors.toast,
     boxShadow: `0 4px 12px ${colors.raisedShadow}`,
   },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
 }));

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../../../components/atoms/Button/Button';
@@ -13,6 +13,8 @@ import { useStyles } from './styles';
 
 // Room for the hint or error under the focused input.
 const FIELD_FOOTER_HEIGHT = 44;
+// From this text size on, the title needs the whole bar and is no longer centred.
+const LARGE_FONT_SCALE = 1.3;
 
 /**
  * A modal form with Cancel, scrolling fields, and a Save bar that stays above the keyboard.
@@ -26,6 +28,7 @@ export default function FormLayout({ form, title, isBusy, secondaryButton, child
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const [barHeight, setBarHeight] = useState(0);
 
   return (
@@ -43,7 +46,7 @@ export default function FormLayout({ form, title, isBusy, secondaryButton, child
             onPress={() => navigation.goBack()}
           />
         }
-        trailing={<View style={styles.titleSpacer} />}
+        trailing={fontScale < LARGE_FONT_SCALE && <View style={styles.titleSpacer} />}
       />
       <KeyboardAwareScrollView
         bottomOffset={barHeight - insets.bottom + FIELD_FOOTER_HEIGHT}

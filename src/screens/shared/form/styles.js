@@ -3,9 +3,9 @@ import { column, createStyles, spacing } from '../../../utils/theme';
 const CANCEL_WIDTH = 84;
 
 export const useStyles = createStyles(() => ({
-  // Equal widths on both sides centre the title. With large text, the spacer shrinks first.
+  // Equal widths on both sides centre the title.
   cancel: { minWidth: CANCEL_WIDTH, justifyContent: 'flex-start', paddingHorizontal: spacing.xs },
-  titleSpacer: { width: CANCEL_WIDTH, flexShrink: 1000 },
+  titleSpacer: { width: CANCEL_WIDTH },
   scroll: { flex: 1 },
   fields: { ...column, gap: spacing.lg, paddingVertical: spacing.lg },
   photoRow: { flexDirection: 'row', alignItems: 'center' },
