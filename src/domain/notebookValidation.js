@@ -1,23 +1,28 @@
 import { AppError } from './errors';
 import { MAX_LENGTHS, ORDER_STATES, SCHEMA_VERSION, SORT_MODES } from './notebook';
 import { getPhotoUris, isPhotoId, isPhotoPath } from './photos';
+import { indexById } from './records';
 import { isKanaReading, isWithinLength } from './text';
 
 // These checks run on every record at launch. A schema library is more than ten times slower on Hermes.
 
-const TIMESTAMP = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
-
+/**
+ * Checks the shape of toISOString only. Timestamps are just compared as strings, and a regular expression over all of
+ * them takes about as long as parsing the document.
+ */
 export function isTimestamp(value) {
-  return typeof value === 'string' && TIMESTAMP.test(value);
+  return typeof value === 'string' && value.length === 24 && value[23] === 'Z';
 }
 
 function isText(value, minLength, maxLength) {
-  return typeof value === 'string' && value.length >= minLength && isWithinLength(value, maxLength);
+  if (typeof value !== 'string' || value.length < minLength) return false;
+  return value.length <= maxLength || isWithinLength(value, maxLength);
 }
 
-function isOwnPhoto(owner, ownerType, photosById) {
-  const photo = photosById.get(owner.photoId);
-  return photo?.ownerType === ownerType && photo.ownerId === owner.id;
+/** Removes the owner's photo from `unclaimedPhotos`. False if it is not there, or names another owner. */
+function claimPhoto(owner, ownerType, unclaimedPhotos) {
+  const photo = unclaimedPhotos.get(owner.photoId);
+  return photo?.ownerType === ownerType && photo.ownerId === owner.id && unclaimedPhotos.delete(photo.id);
 }
 
 function findInvalidPhotoField(photo) {
@@ -32,13 +37,13 @@ function findInvalidPhotoField(photo) {
   return null;
 }
 
-function findInvalidShopField(shop, photosById) {
+function findInvalidShopField(shop, references) {
   if (!isText(shop.name, 1, MAX_LENGTHS.name)) return 'name';
   if (shop.reading !== null && !(isText(shop.reading, 1, MAX_LENGTHS.reading) && isKanaReading(shop.reading))) {
     return 'reading';
   }
   if (!isText(shop.memo, 0, MAX_LENGTHS.memo)) return 'memo';
-  if (shop.photoId !== null && !isOwnPhoto(shop, 'shop', photosById)) return 'photoId';
+  if (shop.photoId !== null && !claimPhoto(shop, 'shop', references.unclaimedPhotos)) return 'photoId';
   if (typeof shop.pinned !== 'boolean') return 'pinned';
   if (!Number.isFinite(shop.manualOrder)) return 'manualOrder';
   if (!isTimestamp(shop.createdAt)) return 'createdAt';
@@ -47,12 +52,12 @@ function findInvalidShopField(shop, photosById) {
   return null;
 }
 
-function findInvalidOrderField(order, shopsById, photosById) {
-  if (!shopsById.has(order.shopId)) return 'shopId';
+function findInvalidOrderField(order, references) {
+  if (!references.shopIds.has(order.shopId)) return 'shopId';
   if (!isText(order.content, 1, MAX_LENGTHS.content)) return 'content';
   if (!ORDER_STATES.includes(order.state)) return 'state';
   if (!isText(order.memo, 0, MAX_LENGTHS.memo)) return 'memo';
-  if (order.photoId !== null && !isOwnPhoto(order, 'order', photosById)) return 'photoId';
+  if (order.photoId !== null && !claimPhoto(order, 'order', references.unclaimedPhotos)) return 'photoId';
   if (!Number.isFinite(order.position)) return 'position';
   if (!isTimestamp(order.createdAt)) return 'createdAt';
   if (!isTimestamp(order.updatedAt)) return 'updatedAt';
@@ -64,21 +69,22 @@ function createFieldError(path) {
   return new AppError('notebookDamaged', `Invalid value at notebook.${path}`);
 }
 
-/** Validates `notebook[collectionName]` and returns its records by id. */
-function validateRecords(notebook, collectionName, findInvalidField) {
+/** Validates `notebook[collectionName]` and returns its ids. `references` is passed on to findInvalidField. */
+function validateRecords(notebook, collectionName, findInvalidField, references) {
   const records = notebook[collectionName];
   if (!Array.isArray(records)) throw createFieldError(collectionName);
 
-  const recordsById = new Map();
-  for (let index = 0; index < records.length; index += 1) {
-    const record = records[index];
-    const id = record?.id;
-    recordsById.set(id, record);
-    const hasUniqueId = typeof id === 'string' && id !== '' && recordsById.size === index + 1;
-    const invalidField = hasUniqueId ? findInvalidField(record) : 'id';
+  const ids = records.map((record, index) => {
+    const invalidField =
+      typeof record?.id === 'string' && record.id !== '' ? findInvalidField(record, references) : 'id';
     if (invalidField) throw createFieldError(`${collectionName}[${index}].${invalidField}`);
+    return record.id;
+  });
+  const uniqueIds = new Set(ids);
+  if (uniqueIds.size < ids.length) {
+    throw createFieldError(`${collectionName}[${ids.findIndex((id) => !uniqueIds.delete(id))}].id`);
   }
-  return recordsById;
+  return uniqueIds;
 }
 
 function validatePrefs(prefs) {
@@ -95,17 +101,16 @@ function validatePrefs(prefs) {
 export function validateNotebook(document) {
   validatePrefs(document?.prefs);
 
-  const photosById = validateRecords(document, 'photos', findInvalidPhotoField);
-  const shopsById = validateRecords(document, 'shops', (shop) => findInvalidShopField(shop, photosById));
-  const ordersById = validateRecords(document, 'orders', (order) =>
-    findInvalidOrderField(order, shopsById, photosById),
-  );
-
   const { shops, orders, photos, prefs, pendingFileDeletions = [] } = document;
-  photos.forEach(({ id, ownerType, ownerId }, index) => {
-    const owner = (ownerType === 'shop' ? shopsById : ordersById).get(ownerId);
-    if (owner?.photoId !== id) throw createFieldError(`photos[${index}].ownerId`);
-  });
+
+  validateRecords(document, 'photos', findInvalidPhotoField);
+  const unclaimedPhotos = indexById(photos);
+  const shopIds = validateRecords(document, 'shops', findInvalidShopField, { unclaimedPhotos });
+  validateRecords(document, 'orders', findInvalidOrderField, { unclaimedPhotos, shopIds });
+
+  if (unclaimedPhotos.size > 0) {
+    throw createFieldError(`photos[${photos.findIndex((photo) => unclaimedPhotos.has(photo.id))}].ownerId`);
+  }
   if (!Array.isArray(pendingFileDeletions) || !pendingFileDeletions.every(isPhotoPath)) {
     throw createFieldError('pendingFileDeletions');
   }

@@ -1,7 +1,9 @@
 import { MAX_LENGTHS } from './notebook';
 import { cleanLine, isWithinLength, LINE_BREAK } from './text';
 
-export const MAX_BATCH_SIZE = 50;
+const MAX_BATCH_SIZE = 50;
+// Blank lines included. This bounds the work on a huge paste.
+const MAX_LINE_COUNT = 5000;
 
 // A symbol that can also start an order, as in "-5℃ beer" or "○得セット", is a bullet only before whitespace.
 const BULLET = /^(?:[・･•◦‣⁃▪☐☑☒✅]\uFE0F?|[-*–—－＊·●○■□◆◇✓✔]\uFE0F?(?=\s|$))\s*/;
@@ -22,20 +24,18 @@ function removeListMarkers(line) {
 export function parseOrderBatch(text) {
   const contents = [];
   const errors = [];
-  const lines = text.split(LINE_BREAK);
+  const lines = text.trimEnd().split(LINE_BREAK, MAX_LINE_COUNT + 1);
 
   for (let index = 0; index < lines.length; index += 1) {
-    const content = lines[index].trim() && removeListMarkers(cleanLine(lines[index]));
-    if (!content) continue;
-
-    if (contents.length === MAX_BATCH_SIZE) {
+    const content = removeListMarkers(cleanLine(lines[index]));
+    if (index === MAX_LINE_COUNT || (content && contents.length === MAX_BATCH_SIZE)) {
       errors.push({ code: 'tooManyLines', lineNumber: index + 1, limit: MAX_BATCH_SIZE });
       break;
     }
     if (!isWithinLength(content, MAX_LENGTHS.content)) {
       errors.push({ code: 'lineTooLong', lineNumber: index + 1, limit: MAX_LENGTHS.content });
     }
-    contents.push(content);
+    if (content) contents.push(content);
   }
   return { contents, errors };
 }

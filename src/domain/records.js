@@ -24,8 +24,8 @@ export function groupRecords(records, getKey) {
   return groups;
 }
 
-/** ISO 8601 UTC timestamps sort chronologically as plain strings. */
-export function compareTimestamps(first, second) {
+/** By code unit, which for ISO 8601 UTC timestamps is chronological. */
+export function compareStrings(first, second) {
   if (first === second) return 0;
   return first < second ? -1 : 1;
 }

@@ -1,7 +1,7 @@
 import { MAX_LENGTHS } from './notebook';
 import { removeOwnedPhotos, setOwnedPhoto } from './photos';
 import { getNextPosition, moveWithinSection } from './positions';
-import { compareTimestamps, findRecord, memoizeByIdentity, patchRecord } from './records';
+import { compareStrings, findRecord, memoizeByIdentity, patchRecord } from './records';
 import { sortShops } from './sorting';
 import { cleanLine, isWithinLength, normalizeText } from './text';
 
@@ -62,7 +62,7 @@ export function moveShop(notebook, shopId, toIndex) {
 export function getRecentShops(shops) {
   return shops
     .filter((shop) => shop.lastViewedAt !== null)
-    .sort((first, second) => compareTimestamps(second.lastViewedAt, first.lastViewedAt))
+    .sort((first, second) => compareStrings(second.lastViewedAt, first.lastViewedAt))
     .slice(0, MAX_RECENT_SHOP_COUNT);
 }
 

@@ -1,4 +1,4 @@
-import { compareTimestamps, memoizeByIdentity } from './records';
+import { compareStrings, memoizeByIdentity } from './records';
 import { normalizeText, removeBracketsAndQuotes } from './text';
 
 // Intl.Collator("ja") puts digits and Latin before kana, so scripts are ranked explicitly.
@@ -19,28 +19,43 @@ function compareGojuon(first, second) {
 
 const COMPARATORS = {
   gojuon: compareGojuon,
-  added: (first, second) => compareTimestamps(second.createdAt, first.createdAt),
+  added: (first, second) => compareStrings(second.createdAt, first.createdAt),
   manual: (first, second) => first.manualOrder - second.manualOrder,
 };
 
-/** Returns a new array with pinned shops first. Ties are broken by createdAt, oldest first. */
-export function sortShops(shops, sortMode) {
-  const compare = COMPARATORS[sortMode];
-  return [...shops].sort(
-    (first, second) =>
-      second.pinned - first.pinned || compare(first, second) || compareTimestamps(first.createdAt, second.createdAt),
-  );
+// The id comes last so that the order is total, and resortShops agrees with sortShops.
+function createComparator(sortMode) {
+  const compareInMode = COMPARATORS[sortMode];
+  return (first, second) =>
+    second.pinned - first.pinned ||
+    compareInMode(first, second) ||
+    compareStrings(first.createdAt, second.createdAt) ||
+    compareStrings(first.id, second.id);
 }
 
-const SORT_FIELDS = ['id', 'name', 'reading', 'pinned', 'manualOrder', 'createdAt'];
+/** Returns a new array with pinned shops first. Ties are broken by createdAt, oldest first. */
+export function sortShops(shops, sortMode) {
+  return [...shops].sort(createComparator(sortMode));
+}
 
-/** True when sortShops orders both arrays identically in every mode, as it does after a view is recorded. */
-export function hasSameSortFields(shops, otherShops) {
-  return (
-    shops.length === otherShops.length &&
-    shops.every(
-      (shop, index) =>
-        shop === otherShops[index] || SORT_FIELDS.every((field) => shop[field] === otherShops[index][field]),
-    )
-  );
+function findInsertionIndex(sortedShops, shop, compare) {
+  let low = 0;
+  let high = sortedShops.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (compare(sortedShops[middle], shop) < 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Equals sortShops(shops, sortMode), but compares only the records that are not in its earlier result `lastSorted`. */
+export function resortShops(lastSorted, shops, sortMode) {
+  const changedShops = new Set(shops);
+  const sortedShops = lastSorted.filter((shop) => changedShops.delete(shop));
+  if (changedShops.size > sortedShops.length) return sortShops(shops, sortMode);
+
+  const compare = createComparator(sortMode);
+  for (const shop of changedShops) sortedShops.splice(findInsertionIndex(sortedShops, shop, compare), 0, shop);
+  return sortedShops;
 }

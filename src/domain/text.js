@@ -1,4 +1,5 @@
 export const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/g;
+const LINE_BREAKS_AND_TABS = new RegExp(`(?:${LINE_BREAK.source}|\\t)+`, 'g');
 
 // Control characters, zero-width space, word joiner, BOM and directional marks. Emoji sequences need U+200D.
 const INVISIBLE_CHARACTERS = /[\0-\x08\x0E-\x1F\x7F\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
@@ -7,21 +8,30 @@ const KATAKANA = /[ァ-ヶヽヾ]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 const BRACKETS_AND_QUOTES = /[\p{Ps}\p{Pe}\p{Pi}\p{Pf}"'`<>＂＇＜＞]/gu;
 
-/** Removes paste artifacts, converts line breaks to LF and trims. */
-export function cleanText(text) {
+// Far beyond every field's limit. Longer text is refused anyway, so it is not worth cleaning.
+const MAX_CLEANED_LENGTH = 20_000;
+
+function cleanWith(text, separator, replacement) {
+  const trimmedText = text.trim();
+  if (trimmedText.length > MAX_CLEANED_LENGTH) return trimmedText;
   return (
-    text
+    trimmedText
       .replace(INVISIBLE_CHARACTERS, '')
-      .replace(LINE_BREAK, '\n')
+      .replace(separator, replacement)
       // NFC on the whole string would also rewrite the compatibility ideographs that some shop names use.
       .replace(DECOMPOSED_CHARACTER, (character) => character.normalize('NFC'))
       .trim()
   );
 }
 
-/** Like cleanText, for a single-line field. */
+/** Removes paste artifacts, converts line breaks to LF and trims. */
+export function cleanText(text) {
+  return cleanWith(text, LINE_BREAK, '\n');
+}
+
+/** Like cleanText, for a single-line field: line breaks and tabs become a space. */
 export function cleanLine(text) {
-  return cleanText(text).replace(/[\n\t]+/g, ' ');
+  return cleanWith(text, LINE_BREAKS_AND_TABS, ' ');
 }
 
 /** Compares in code points. A code point is one or two UTF-16 units, so most inputs need no iteration. */

@@ -1,7 +1,7 @@
 import { getSectionOrders } from '../domain/orders';
 import { groupRecords, indexById, memoizeByIdentity } from '../domain/records';
 import { getRecentShops } from '../domain/shops';
-import { hasSameSortFields, sortShops } from '../domain/sorting';
+import { resortShops } from '../domain/sorting';
 
 // Selectors run for every mounted row at every state change, so each derived structure is built once per array.
 
@@ -33,18 +33,30 @@ export function selectRecentShopIds(state) {
   return getRecentShopIds(state.notebook.shops);
 }
 
-/** Returns a selector of { pinnedIds, unpinnedIds } that sorts again only when the order can have changed. */
+function splitSections(sortedShops) {
+  const sections = { pinnedIds: [], unpinnedIds: [] };
+  for (const shop of sortedShops) (shop.pinned ? sections.pinnedIds : sections.unpinnedIds).push(shop.id);
+  return sections;
+}
+
+function hasSameLayout(shops, otherShops) {
+  return (
+    shops.length === otherShops.length &&
+    shops.every(({ id, pinned }, index) => id === otherShops[index].id && pinned === otherShops[index].pinned)
+  );
+}
+
+/** Returns a selector of { pinnedIds, unpinnedIds }, whose result keeps its identity until a row moves. */
 export function createShopSectionsSelector() {
-  let cache = null;
-  return ({ notebook: { shops, prefs } }) => {
-    if (cache?.sortMode !== prefs.sortMode || (cache.shops !== shops && !hasSameSortFields(cache.shops, shops))) {
-      const sections = { pinnedIds: [], unpinnedIds: [] };
-      for (const shop of sortShops(shops, prefs.sortMode)) {
-        (shop.pinned ? sections.pinnedIds : sections.unpinnedIds).push(shop.id);
-      }
-      cache = { sortMode: prefs.sortMode, sections };
+  let last = { shops: null, sortMode: null, sortedShops: [], sections: splitSections([]) };
+  return (state) => {
+    const { shops } = state.notebook;
+    const { sortMode } = state.notebook.prefs;
+    if (shops !== last.shops || sortMode !== last.sortMode) {
+      const sortedShops = resortShops(sortMode === last.sortMode ? last.sortedShops : [], shops, sortMode);
+      const sections = hasSameLayout(sortedShops, last.sortedShops) ? last.sections : splitSections(sortedShops);
+      last = { shops, sortMode, sortedShops, sections };
     }
-    cache.shops = shops;
-    return cache.sections;
+    return last.sections;
   };
 }

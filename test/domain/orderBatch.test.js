@@ -70,3 +70,9 @@ test('reports the line of the 51st order', () => {
     { code: 'tooManyLines', lineNumber: 52, limit: 50 },
   ]);
 });
+
+test('refuses a paste of more than 5,000 lines, even if they hold no order', () => {
+  expect(parseOrderBatch('-\n'.repeat(500_000)).errors).toEqual([
+    { code: 'tooManyLines', lineNumber: 5001, limit: 50 },
+  ]);
+});

@@ -1,4 +1,5 @@
-import { sortShops } from '../../src/domain/sorting';
+import * as fc from 'fast-check';
+import { resortShops, sortShops } from '../../src/domain/sorting';
 import { buildShop, getTimestampAfter } from '../support/builders';
 
 /** Each entry is "name" or "name:reading". Later entries are newer. */
@@ -80,4 +81,26 @@ test('leaves its input unchanged', () => {
   sortShops(shops, 'gojuon');
 
   expect(shops.map((shop) => shop.id)).toEqual(['b', 'a']);
+});
+
+test.each(['gojuon', 'added', 'manual'])('re-sorting by %s after any changes equals sorting afresh', (sortMode) => {
+  const fieldsArbitrary = fc.record({
+    name: fc.constantFrom('あおい', 'アオイ', 'さくら', 'Bar 2', '松屋'),
+    pinned: fc.boolean(),
+    manualOrder: fc.nat(3),
+    createdAt: fc.nat(2).map(getTimestampAfter),
+  });
+  const changeArbitrary = fc.constantFrom('kept', 'kept', 'kept', 'edited', 'added', 'deleted');
+  const property = fc.property(fc.array(fc.tuple(changeArbitrary, fieldsArbitrary, fieldsArbitrary)), (entries) => {
+    const oldShops = [];
+    const newShops = [];
+    entries.forEach(([change, fields, editedFields], index) => {
+      const shop = buildShop({ id: `${index}`, ...fields });
+      if (change !== 'added') oldShops.push(shop);
+      if (change !== 'deleted') newShops.push(change === 'edited' ? { ...shop, ...editedFields } : shop);
+    });
+
+    expect(resortShops(sortShops(oldShops, sortMode), newShops, sortMode)).toEqual(sortShops(newShops, sortMode));
+  });
+  fc.assert(property);
 });

@@ -13,6 +13,7 @@ export default function DeleteAllDialog({ onDismiss, onConfirm }) {
 
   return (
     <Dialog
+      hasInput
       icon="trash-outline"
       tone="danger"
       title={t('settings.deleteAllTitle')}

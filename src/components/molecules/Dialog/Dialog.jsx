@@ -1,5 +1,6 @@
+import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { joinLabel, useAnnouncement } from '../../../utils/accessibility';
 import { useTheme } from '../../../utils/theme';
@@ -14,6 +15,7 @@ import { useStyles } from './styles';
  * Shown while mounted. With no `confirmLabel`, the dismiss button is the only one.
  *
  * @param {boolean} shouldDismissOnScrim Pass false where a stray tap would cancel work in progress.
+ * @param {boolean} hasInput Keeps the end of `children` in view when the keyboard shrinks the dialog.
  */
 export default function Dialog({
   icon,
@@ -23,6 +25,7 @@ export default function Dialog({
   dismissLabel,
   confirmLabel,
   shouldDismissOnScrim,
+  hasInput,
   onDismiss,
   onConfirm,
   children,
@@ -30,6 +33,8 @@ export default function Dialog({
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef(null);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   useAnnouncement(joinLabel(title, message));
 
   return (
@@ -38,7 +43,12 @@ export default function Dialog({
         <View style={[styles.safeArea, { marginTop: insets.top, marginBottom: insets.bottom }]}>
           <View role="alertdialog" aria-label={title} style={styles.card}>
             <View style={[styles.stripe, { backgroundColor: colors[tone] }]} />
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+              onLayout={() => hasInput && isKeyboardVisible && scrollRef.current.scrollToEnd()}
+            >
               <View style={styles.icon}>
                 <IconTile icon={icon} tone={tone} size={68} isRound />
               </View>

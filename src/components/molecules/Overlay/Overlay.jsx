@@ -23,7 +23,12 @@ export default function Overlay({ shouldDismissOnScrim = true, onDismiss, childr
 
   useLayoutEffect(() => {
     const element = (
-      <Animated.View aria-modal entering={ENTERING} style={styles.layer} onAccessibilityEscape={onDismiss}>
+      <Animated.View
+        accessibilityViewIsModal
+        entering={ENTERING}
+        style={styles.layer}
+        onAccessibilityEscape={onDismiss}
+      >
         <Pressable aria-hidden disabled={!shouldDismissOnScrim} style={styles.scrim} onPress={onDismiss} />
         {children}
       </Animated.View>
