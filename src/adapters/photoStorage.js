@@ -22,7 +22,7 @@ export function createPhotoStorage({ File, Directory, Paths }) {
 
   function moveIntoDirectory(sourceUri, path) {
     createDirectory(getDirectory());
-    new File(sourceUri).moveSync(getFile(path), { overwrite: true });
+    new File(sourceUri).moveSync(getFile(path));
   }
 
   return {

@@ -1,5 +1,5 @@
 export const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/g;
-const LINE_BREAKS_AND_TABS = new RegExp(`(?:${LINE_BREAK.source}|\\t)+`, 'g');
+const LINE_BREAKS_AND_TABS = new RegExp(`(?:${LINE_BREAK.source}|\\t)\\s*`, 'g');
 
 // Control characters, zero-width space, word joiner, BOM and directional marks. Emoji sequences need U+200D.
 const INVISIBLE_CHARACTERS = /[\0-\x08\x0E-\x1F\x7F\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;

@@ -70,8 +70,9 @@ export function createBackupActions(store, saveQueue, services) {
     try {
       await readPhotos(backup, task, ({ name, bytes }) => {
         const path = importPaths.get(name);
-        if (!path) return;
-        if (!photoStorage.hasFile(path)) createdPaths.push(path);
+        // An existing file is this same photo, and the stored document may still reference it.
+        if (!path || photoStorage.hasFile(path)) return;
+        createdPaths.push(path);
         photoStorage.writeFile(path, bytes);
       });
       await saveQueue.replaceNotebook(notebook, createId());

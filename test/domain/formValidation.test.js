@@ -68,7 +68,7 @@ test('stores the line breaks of a memo as LF', () => {
 });
 
 test('joins order content that was pasted on several lines', () => {
-  expect(validateOrder({ content: 'Miso\r\nramen' }).values.content).toBe('Miso ramen');
+  expect(validateOrder({ content: 'Miso\r\n  ramen' }).values.content).toBe('Miso ramen');
 });
 
 test('rejects blank order content', () => {

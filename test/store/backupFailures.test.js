@@ -180,6 +180,17 @@ test('an interruption at any step leaves the notebook as it was, or fully restor
   expect([...shopCounts]).toEqual([1, 2]);
 });
 
+test('a restore never rewrites a photo file that the stored document references', async () => {
+  const bytes = await createBackup(LOCAL_NOTEBOOK);
+  const phone = await launchLocal();
+  const expectedFile = phone.disk.getDocument('photos/local-photo.jpg');
+  phone.actions.deleteShop('local');
+
+  await restoreBackup(phone, bytes);
+
+  expect(phone.disk.getDocument('photos/local-photo.jpg')).toBe(expectedFile);
+});
+
 test.each([
   ['a full disk', 'noSpace', (disk) => disk.limitFreeSpace(4000), {}],
   ['a write error', 'writeFailed', (disk) => failOperation(disk, 'write'), {}],

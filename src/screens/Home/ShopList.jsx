@@ -49,7 +49,11 @@ function ShopList({ sections: { pinnedIds, unpinnedIds } }) {
   return sortMode === 'manual' ? (
     <SortableList {...listProps} onMove={moveShop} onScroll={trackSortableScroll} />
   ) : (
-    <SectionedList {...listProps} onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)} />
+    <SectionedList
+      {...listProps}
+      isAnimated
+      onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
+    />
   );
 }
 

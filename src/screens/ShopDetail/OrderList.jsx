@@ -3,7 +3,6 @@ import AppText from '../../components/atoms/AppText/AppText';
 import SectionedList, { flattenSections } from '../../components/molecules/SectionedList/SectionedList';
 import { useTranslation } from '../../i18n';
 import { getOrderSections } from '../shared/getOrderSections';
-import AnimatedCell, { IsListSettledContext, useListSettling } from './AnimatedCell';
 import OrderRow from './OrderRow';
 import { useStyles } from './styles';
 
@@ -14,7 +13,6 @@ export default function OrderList({ orders, highlightedOrderId }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const listRef = useRef(null);
-  const { isSettled, markUnsettled } = useListSettling();
   // At most one row is being swiped or is open.
   const [swipedOrderId, setSwipedOrderId] = useState(null);
   const sections = useMemo(() => getOrderSections(t, orders), [t, orders]);
@@ -37,25 +35,19 @@ export default function OrderList({ orders, highlightedOrderId }) {
   }
 
   return (
-    <IsListSettledContext value={isSettled}>
-      <SectionedList
-        ref={listRef}
-        sections={sections}
-        renderRow={renderRow}
-        CellRendererComponent={AnimatedCell}
-        contentContainerStyle={styles.list}
-        ListFooterComponent={
-          <AppText variant="caption" color="textSecondary" isCentered style={styles.hint}>
-            {t('shop.swipeHint')}
-          </AppText>
-        }
-        onLoad={() => {
-          markUnsettled();
-          scrollToHighlightedOrder();
-        }}
-        onScroll={markUnsettled}
-        onScrollBeginDrag={() => setSwipedOrderId(null)}
-      />
-    </IsListSettledContext>
+    <SectionedList
+      ref={listRef}
+      sections={sections}
+      renderRow={renderRow}
+      isAnimated
+      contentContainerStyle={styles.list}
+      ListFooterComponent={
+        <AppText variant="caption" color="textSecondary" isCentered style={styles.hint}>
+          {t('shop.swipeHint')}
+        </AppText>
+      }
+      onLoad={scrollToHighlightedOrder}
+      onScrollBeginDrag={() => setSwipedOrderId(null)}
+    />
   );
 }

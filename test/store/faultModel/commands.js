@@ -148,9 +148,10 @@ export const STORAGE_COMMANDS = {
   // Once the save timers have run, a change counts as acknowledged unless the failure notice is showing.
   async waitForSaves(session) {
     await jest.advanceTimersByTimeAsync(2500);
-    await session.phone.actions.flushSaves();
     if (!session.phone.store.getState().saveErrorCode) session.acknowledge();
   },
+
+  retrySave: (session) => session.phone.actions.flushSaves(),
 
   async saveBackup(session) {
     const notebook = session.phone.getNotebook();

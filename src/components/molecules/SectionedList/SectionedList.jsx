@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo } from 'react';
 import SectionHeader from '../SectionHeader/SectionHeader';
+import AnimatedCell, { IsListSettledContext, useListSettling } from './AnimatedCell';
 
 // Rows change position here, and the list would otherwise scroll to follow them.
 const MAINTAIN_POSITION = { disabled: true };
@@ -26,21 +27,34 @@ function getItemType(item) {
  *
  * @param {{ key: string, header: object, rows: (string | { id: string })[] }[]} sections A row is an id or a record.
  * @param renderRow Takes a row.
+ * @param {boolean} isAnimated Whether rows slide to their new position.
  */
-export default function SectionedList({ sections, renderRow, ...listProps }) {
+export default function SectionedList({ sections, renderRow, isAnimated, onLoad, onScroll, ...listProps }) {
+  const { isSettled, markUnsettled } = useListSettling();
   const items = useMemo(() => flattenSections(sections), [sections]);
   const renderItem = useCallback(
     ({ item }) => (item.header ? <SectionHeader {...item.header} /> : renderRow(item)),
     [renderRow],
   );
   return (
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
-      maintainVisibleContentPosition={MAINTAIN_POSITION}
-      {...listProps}
-    />
+    <IsListSettledContext value={isSettled}>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        maintainVisibleContentPosition={MAINTAIN_POSITION}
+        CellRendererComponent={isAnimated ? AnimatedCell : undefined}
+        onLoad={() => {
+          markUnsettled();
+          onLoad?.();
+        }}
+        onScroll={(event) => {
+          markUnsettled();
+          onScroll?.(event);
+        }}
+        {...listProps}
+      />
+    </IsListSettledContext>
   );
 }

@@ -25,7 +25,7 @@ export function useListSettling() {
   return { isSettled, markUnsettled };
 }
 
-/** A FlashList cell that slides to its new position when an order changes section. */
+/** A FlashList cell that slides to its new position when a row changes section. */
 export default function AnimatedCell({ index, ...viewProps }) {
   const isSettled = useContext(IsListSettledContext);
   return <Animated.View layout={isSettled ? TRANSITION : undefined} {...viewProps} />;
