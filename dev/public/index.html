@@ -28,7 +28,28 @@
         display: flex !important;
         visibility: hidden;
       }
+
+      /* Gesture handlers disable touch scrolling in a browser. On a phone the lists still scroll. */
+      [data-testid='order-row'] *,
+      [data-testid='sortable-list'] {
+        touch-action: pan-y !important;
+      }
+
+      [data-testid='drag-handle'] {
+        touch-action: none !important;
+      }
     </style>
+    <script>
+      // A browser ends a touch with a click on whatever is under the finger by then, such as the menu that a
+      // long-press has opened. A phone does not.
+      addEventListener('touchstart', ({ target }) => {
+        function cancelMisdirectedClick(event) {
+          const { clientX, clientY } = event.changedTouches[0];
+          if (event.cancelable && document.elementFromPoint(clientX, clientY) !== target) event.preventDefault();
+        }
+        target.addEventListener('touchend', cancelMisdirectedClick, { once: true });
+      });
+    </script>
   </head>
   <body>
     <div id="root"></div>

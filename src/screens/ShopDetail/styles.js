@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { column, createStyles, radius, spacing } from '../../utils/theme';
 
-export const SWIPE_ACTION_WIDTH = 76;
+export const SWIPE_ACTION_WIDTH = 80;
 
 export const useStyles = createStyles((colors) => ({
   body: { flex: 1 },

@@ -12,6 +12,7 @@ export default function DragHandle({ name, moveActions }) {
   const startDrag = useReorderableDrag();
   return (
     <Touchable
+      testID="drag-handle"
       label={t('reorder.handle', { name })}
       style={styles.handle}
       onPressIn={startDrag}
