@@ -9,14 +9,16 @@ function forbidImports(target, sources) {
   return { target, from: sources };
 }
 
-const toPath = (layer) => `./src/${layer}`;
-const UI_PATHS = LAYERS.slice(0, -1).map(toPath);
+const getLayerPath = (layer) => `./src/${layer}`;
+const UI_PATHS = LAYERS.slice(0, -1).map(getLayerPath);
 const IMPORT_ZONES = [
-  ...LAYERS.slice(1).map((layer, index) => forbidImports(toPath(layer), LAYERS.slice(0, index + 1).map(toPath))),
-  forbidImports(LAYERS.slice(2).map(toPath), ['./src/store']),
+  ...LAYERS.slice(1).map((layer, index) =>
+    forbidImports(getLayerPath(layer), LAYERS.slice(0, index + 1).map(getLayerPath)),
+  ),
+  forbidImports(LAYERS.slice(2).map(getLayerPath), ['./src/store']),
   forbidImports(['./src/store', './src/adapters'], UI_PATHS),
   forbidImports('./src/adapters', ['./src/store']),
-  forbidImports([...LAYERS.map(toPath), './src/store', './src/App.jsx'], ['./src/adapters']),
+  forbidImports([...LAYERS.map(getLayerPath), './src/store', './src/App.jsx'], ['./src/adapters']),
   forbidImports(['./src', './index.js'], ['./dev', './test', './bench']),
 ];
 

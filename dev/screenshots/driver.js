@@ -11,39 +11,39 @@ export function createDriver(page, locale, fontScale) {
   const driver = {
     page,
     getString,
-    press: (key) => getButton(key).click(),
-    fill: (key, text) => page.getByLabel(getString(key), { exact: true }).last().fill(text),
-    search: (text) => driver.fill('search.label', text),
+    pressButton: (key) => getButton(key).click(),
+    fillField: (key, text) => page.getByLabel(getString(key), { exact: true }).last().fill(text),
+    searchText: (text) => driver.fillField('search.label', text),
     selectManualSort: () => page.getByRole('radio', { name: getString('home.sortModes.manual') }).click(),
     getRow: (testId, text) => page.getByTestId(testId).filter({ hasText: text }).first(),
     waitForText: (key) => page.getByText(getString(key)).last().waitFor(),
 
-    async launch(scenario) {
+    async launchScenario(scenario) {
       await page.goto(`/?scenario=${scenario}&fontScale=${fontScale}`);
       await page.getByRole('heading').first().waitFor();
     },
 
     /** By search, which reaches a row at any list length and text size. */
     async openShop(name) {
-      await driver.search(name);
+      await driver.searchText(name);
       await page.getByText(getString('search.shops'), { exact: true }).last().waitFor();
       await page.getByTestId('shop-row').filter({ hasText: name }).last().click();
     },
 
     async pickPhoto(file) {
-      await driver.press('photo.add');
-      await uploadFile(page, () => driver.press('photo.library'), file);
+      await driver.pressButton('photo.add');
+      await uploadFile(page, () => driver.pressButton('photo.library'), file);
     },
 
     /** Resolves to the path of the downloaded backup. */
     async saveBackup() {
-      await driver.press('settings.title');
+      await driver.pressButton('settings.title');
       const download = page.waitForEvent('download');
-      await driver.press('backup.save');
+      await driver.pressButton('backup.save');
       return (await download).path();
     },
 
-    restoreBackup: (file) => uploadFile(page, () => driver.press('backup.restore'), file),
+    restoreBackup: (file) => uploadFile(page, () => driver.pressButton('backup.restore'), file),
   };
   return driver;
 }

@@ -16,7 +16,7 @@ for (const [stateName, [scenario, ...steps]] of Object.entries(STATES)) {
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
     const driver = createDriver(page, locale, fontScale);
-    await driver.launch(scenario);
+    await driver.launchScenario(scenario);
     for (const step of steps) await step(driver);
     await page.waitForTimeout(SETTLE_MS);
 

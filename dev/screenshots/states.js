@@ -1,13 +1,13 @@
 import path from 'node:path';
-import { longPress, startDrag, startSwipe, swipe } from '../../test/e2e/gestures';
+import { longPressElement, startDrag, startSwipe, swipeElement } from '../../test/e2e/gestures';
 
 const IMAGE_PATH = path.resolve(__dirname, '../../src/assets/icon.png');
 const TEXT_FILE = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('Not an image') };
 
 // A step takes the driver. A state is [scenario, ...steps].
-const press = (key) => (driver) => driver.press(key);
-const fill = (key, text) => (driver) => driver.fill(key, text);
-const search = (text) => (driver) => driver.search(text);
+const pressButton = (key) => (driver) => driver.pressButton(key);
+const fillField = (key, text) => (driver) => driver.fillField(key, text);
+const searchText = (text) => (driver) => driver.searchText(text);
 const openShop = (name) => (driver) => driver.openShop(name);
 const pickPhoto = (file) => (driver) => driver.pickPhoto(file);
 const waitForText = (key) => (driver) => driver.waitForText(key);
@@ -17,15 +17,15 @@ const swipeOrder = (gesture, text, distance) => (driver) =>
 
 const openRamenShop = openShop('麺屋こはく');
 const openLongestShop = openShop('Extra large');
-const addShop = press('home.addShop');
-const openSettings = press('settings.title');
+const addShop = pressButton('home.addShop');
+const openSettings = pressButton('settings.title');
 const selectManualSort = (driver) => driver.selectManualSort();
-const openRowMenu = (driver) => longPress(driver.page.getByTestId('shop-row').first());
+const openRowMenu = (driver) => longPressElement(driver.page.getByTestId('shop-row').first());
 const saveBackup = (driver) => driver.saveBackup();
 const restoreOwnBackupInto = (scenario) => async (driver) => {
   const backupPath = await driver.saveBackup();
-  await driver.launch(scenario);
-  if (scenario !== 'empty') await driver.press('settings.title');
+  await driver.launchScenario(scenario);
+  if (scenario !== 'empty') await driver.pressButton('settings.title');
   await driver.restoreBackup(backupPath);
 };
 
@@ -41,15 +41,15 @@ export const STATES = {
     ({ page }) => startDrag(page, page.getByTestId('shop-row').first().getByRole('button').last(), 50),
   ],
   'home-menu': ['sample', openRowMenu],
-  'home-delete': ['sample', openRowMenu, press('common.delete')],
-  'home-delete-longest': ['longest', openRowMenu, press('common.delete')],
+  'home-delete': ['sample', openRowMenu, pressButton('common.delete')],
+  'home-delete-longest': ['longest', openRowMenu, pressButton('common.delete')],
   'home-missing-photos': ['missing-photos'],
-  search: ['sample', search('onion')],
-  'search-japanese': ['sample', search('らーめん')],
-  'search-longest': ['longest', search('vanilla')],
-  'search-none': ['sample', search('パンケーキ')],
-  'search-too-long': ['sample', search('a'.repeat(2000))],
-  'search-highlight': ['longest', search('300番'), tapRow('order-result', '300番')],
+  search: ['sample', searchText('onion')],
+  'search-japanese': ['sample', searchText('らーめん')],
+  'search-longest': ['longest', searchText('vanilla')],
+  'search-none': ['sample', searchText('パンケーキ')],
+  'search-too-long': ['sample', searchText('a'.repeat(2000))],
+  'search-highlight': ['longest', searchText('300番'), tapRow('order-result', '300番')],
 
   detail: ['sample', openRamenShop],
   'detail-photo': ['sample', openShop('Harbor')],
@@ -58,55 +58,60 @@ export const STATES = {
   'detail-longest': ['longest', openLongestShop],
   'detail-memo-expanded': ['longest', openLongestShop, ({ page }) => page.getByTestId('shop-summary').click()],
   'detail-swipe-right': ['sample', openShop('サンサン'), swipeOrder(startSwipe, 'ロースト', 120)],
-  'detail-swipe-left': ['sample', openShop('サンサン'), swipeOrder(swipe, 'ロースト', -120)],
-  'detail-toast': ['sample', openShop('サンサン'), swipeOrder(swipe, 'ロースト', 120)],
-  'detail-menu': ['sample', openRamenShop, press('shop.menu')],
+  'detail-swipe-left': ['sample', openShop('サンサン'), swipeOrder(swipeElement, 'ロースト', -120)],
+  'detail-toast': ['sample', openShop('サンサン'), swipeOrder(swipeElement, 'ロースト', 120)],
+  'detail-menu': ['sample', openRamenShop, pressButton('shop.menu')],
   'detail-missing-photo': ['missing-photos', openRamenShop],
-  reorder: ['sample', openRamenShop, press('shop.menu'), press('reorder.title')],
-  counter: ['sample', openRamenShop, press('shop.counterView')],
-  'counter-longest': ['longest', openLongestShop, press('shop.counterView')],
-  viewer: ['sample', openShop('Harbor'), press('photo.view')],
-  'viewer-missing': ['missing-photos', openShop('Harbor'), press('photo.view')],
+  reorder: ['sample', openRamenShop, pressButton('shop.menu'), pressButton('reorder.title')],
+  counter: ['sample', openRamenShop, pressButton('shop.counterView')],
+  'counter-longest': ['longest', openLongestShop, pressButton('shop.counterView')],
+  viewer: ['sample', openShop('Harbor'), pressButton('photo.view')],
+  'viewer-missing': ['missing-photos', openShop('Harbor'), pressButton('photo.view')],
 
   'add-shop-empty': ['empty', addShop],
-  'add-shop': ['empty', addShop, fill('form.name', '麺屋こはく'), fill('form.orders', '味噌ラーメン\n味玉')],
+  'add-shop': ['empty', addShop, fillField('form.name', '麺屋こはく'), fillField('form.orders', '味噌ラーメン\n味玉')],
   'add-shop-errors': [
     'empty',
     addShop,
-    fill('form.orders', `Gyoza\n${'very '.repeat(30)}long`),
-    fill('form.reading', 'kohaku'),
-    press('common.save'),
+    fillField('form.orders', `Gyoza\n${'very '.repeat(30)}long`),
+    fillField('form.reading', 'kohaku'),
+    pressButton('common.save'),
   ],
-  'add-shop-duplicate': ['sample', addShop, fill('form.name', 'harbor coffee')],
-  'add-shop-discard': ['empty', addShop, fill('form.name', 'Aoi'), press('common.cancel')],
+  'add-shop-duplicate': ['sample', addShop, fillField('form.name', 'harbor coffee')],
+  'add-shop-discard': ['empty', addShop, fillField('form.name', 'Aoi'), pressButton('common.cancel')],
   'add-shop-after-restart': ['camera-restart'],
-  'edit-shop': ['sample', openShop('Harbor'), press('shop.menu'), press('shop.edit')],
-  'add-orders': ['sample', openRamenShop, press('shop.addOrders'), fill('form.orders', '・替え玉\n・チャーシュー丼')],
+  'edit-shop': ['sample', openShop('Harbor'), pressButton('shop.menu'), pressButton('shop.edit')],
+  'add-orders': [
+    'sample',
+    openRamenShop,
+    pressButton('shop.addOrders'),
+    fillField('form.orders', '・替え玉\n・チャーシュー丼'),
+  ],
   'edit-order': ['sample', openRamenShop, tapRow('order-row', '味噌')],
-  'edit-order-delete': ['sample', openRamenShop, tapRow('order-row', '味噌'), press('common.delete')],
+  'edit-order-delete': ['sample', openRamenShop, tapRow('order-row', '味噌'), pressButton('common.delete')],
 
-  'photo-menu': ['sample', addShop, press('photo.add')],
+  'photo-menu': ['sample', addShop, pressButton('photo.add')],
   'photo-busy': ['slow-storage', addShop, pickPhoto(IMAGE_PATH)],
-  'photo-denied': ['photo-denied', addShop, press('photo.add'), press('photo.library')],
-  'photo-no-camera': ['no-camera', addShop, press('photo.add'), press('photo.camera')],
+  'photo-denied': ['photo-denied', addShop, pressButton('photo.add'), pressButton('photo.library')],
+  'photo-no-camera': ['no-camera', addShop, pressButton('photo.add'), pressButton('photo.camera')],
   'photo-no-space': ['low-space', addShop, pickPhoto(IMAGE_PATH)],
   'photo-unreadable': ['sample', addShop, pickPhoto(TEXT_FILE)],
 
   settings: ['sample', openSettings],
   'settings-large': ['generated', openSettings],
-  'delete-all': ['sample', openSettings, press('settings.deleteAll'), press('common.delete')],
-  'backup-progress': ['slow-storage', openSettings, press('backup.save')],
+  'delete-all': ['sample', openSettings, pressButton('settings.deleteAll'), pressButton('common.delete')],
+  'backup-progress': ['slow-storage', openSettings, pressButton('backup.save')],
   'backup-shared': ['sample', saveBackup],
   'restore-preview': ['sample', restoreOwnBackupInto('empty')],
-  'restore-done': ['sample', restoreOwnBackupInto('empty'), press('backup.confirm')],
+  'restore-done': ['sample', restoreOwnBackupInto('empty'), pressButton('backup.confirm')],
   'restore-nothing': ['sample', restoreOwnBackupInto('sample')],
   'restore-foreign': ['empty', (driver) => driver.restoreBackup(TEXT_FILE)],
 
-  'save-failure': ['save-failure', openRamenShop, press('shop.unpin'), waitForText('saveFailure.title')],
+  'save-failure': ['save-failure', openRamenShop, pressButton('shop.unpin'), waitForText('saveFailure.title')],
   'save-no-space': ['no-space', selectManualSort, waitForText('saveFailure.title')],
   recovery: ['damaged'],
-  'recovery-retry': ['unreadable', press('common.retry')],
+  'recovery-retry': ['unreadable', pressButton('common.retry')],
   'recovery-newer': ['newer-version'],
-  'recovery-start-new': ['newer-version', press('recovery.startNew')],
+  'recovery-start-new': ['newer-version', pressButton('recovery.startNew')],
   'render-error': ['render-error'],
 };

@@ -6,7 +6,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import * as SystemUI from 'expo-system-ui';
 import { AccessibilityInfo, AppState, BackHandler, Linking } from 'react-native';
 
-const KEEP_AWAKE_TAG = 'counter-view';
+const KEEP_AWAKE_TAG = 'teiban';
 
 /** The device APIs that hold no data. Each `subscribe` function, and keepScreenAwake, returns its cleanup function. */
 export function createSystem(logError) {

@@ -1,7 +1,7 @@
 import { AppError } from './errors';
 import { isTimestamp, parseJson, validateNotebook } from './notebookValidation';
 
-export const BACKUP_FORMAT_VERSION = 1;
+const BACKUP_FORMAT_VERSION = 1;
 
 /** The first entry of the archive. */
 export const MANIFEST_ENTRY_NAME = 'teiban-backup.json';

@@ -5,40 +5,40 @@ import { groupRecords, indexById } from './records';
 const SHOP_LAYOUT = { field: 'manualOrder', getSectionKey: () => 'shops' };
 const ORDER_LAYOUT = { field: 'position', getSectionKey: (order) => `${order.state}/${order.shopId}` };
 
-/** Arrivals keep their positions unless one is taken; then all of them go to the end, in their own order. */
-function placeArrivals(arrivals, residents, field) {
-  const positions = new Set([...residents, ...arrivals].map((record) => record[field]));
-  if (positions.size === residents.length + arrivals.length) return arrivals;
-  const firstPosition = getNextPosition(residents, field);
-  return [...arrivals]
+/** Inserted records keep their positions unless one is taken; then all of them go to the end, in their own order. */
+function assignPositions(insertedRecords, existingRecords, field) {
+  const positions = new Set([...existingRecords, ...insertedRecords].map((record) => record[field]));
+  if (positions.size === existingRecords.length + insertedRecords.length) return insertedRecords;
+  const firstPosition = getNextPosition(existingRecords, field);
+  return [...insertedRecords]
     .sort((first, second) => first[field] - second[field])
     .map((record, index) => ({ ...record, [field]: firstPosition + index }));
 }
 
-/** Merges by id; a backup record wins only if its updatedAt is newer. */
+/** Merges by id; a backup record is taken only if its updatedAt is newer. */
 function mergeRecords(localRecords, backupRecords, { field, getSectionKey }) {
   const localById = indexById(localRecords);
   const mergedById = new Map(localById);
-  const winners = backupRecords.filter(
+  const newerRecords = backupRecords.filter(
     ({ id, updatedAt }) => !localById.has(id) || updatedAt > localById.get(id).updatedAt,
   );
 
-  // A winner that stays in its section keeps its local position. The others are arrivals in their section.
-  const arrivalIds = new Set();
-  for (const winner of winners) {
-    const local = localById.get(winner.id);
-    const isResident = local && getSectionKey(local) === getSectionKey(winner);
-    mergedById.set(winner.id, isResident ? { ...winner, [field]: local[field] } : winner);
-    if (!isResident) arrivalIds.add(winner.id);
+  // A newer record in the same section keeps its local position. The others are inserted into their section.
+  const insertedIds = new Set();
+  for (const newerRecord of newerRecords) {
+    const local = localById.get(newerRecord.id);
+    const isSameSection = local && getSectionKey(local) === getSectionKey(newerRecord);
+    mergedById.set(newerRecord.id, isSameSection ? { ...newerRecord, [field]: local[field] } : newerRecord);
+    if (!isSameSection) insertedIds.add(newerRecord.id);
   }
   for (const section of groupRecords(mergedById.values(), getSectionKey).values()) {
-    const arrivals = section.filter(({ id }) => arrivalIds.has(id));
-    const residents = section.filter(({ id }) => !arrivalIds.has(id));
-    for (const arrival of placeArrivals(arrivals, residents, field)) mergedById.set(arrival.id, arrival);
+    const insertedRecords = section.filter(({ id }) => insertedIds.has(id));
+    const existingRecords = section.filter(({ id }) => !insertedIds.has(id));
+    for (const record of assignPositions(insertedRecords, existingRecords, field)) mergedById.set(record.id, record);
   }
 
   const addedCount = mergedById.size - localById.size;
-  return { mergedById, winners, addedCount, updatedCount: winners.length - addedCount };
+  return { mergedById, newerRecords, addedCount, updatedCount: newerRecords.length - addedCount };
 }
 
 function keepLatestViews(mergedShopsById, localShops) {
@@ -48,22 +48,22 @@ function keepLatestViews(mergedShopsById, localShops) {
   }
 }
 
-/** Returns the photos that winning records bring along, each as { source, photo }, and relinks their owners. */
+/** Returns the photos of the newer backup records, each as { source, photo }, and relinks their owners. */
 function importPhotos(local, backup, merges, createId) {
   const localPhotosById = indexById(local.photos);
   const backupPhotosById = indexById(backup.photos);
   const imports = [];
 
-  for (const { mergedById, winners } of merges) {
-    for (const winner of winners) {
-      const source = backupPhotosById.get(winner.photoId);
-      const localPhoto = localPhotosById.get(winner.photoId);
+  for (const { mergedById, newerRecords } of merges) {
+    for (const newerRecord of newerRecords) {
+      const source = backupPhotosById.get(newerRecord.photoId);
+      const localPhoto = localPhotosById.get(newerRecord.photoId);
       if (!source || (localPhoto?.ownerId === source.ownerId && localPhoto.ownerType === source.ownerType)) continue;
 
       // If another owner's photo has this id, reusing it would overwrite that photo's files.
       const id = localPhoto ? createId() : source.id;
       imports.push({ source, photo: { ...source, id, ...getPhotoUris(id) } });
-      mergedById.set(winner.id, { ...mergedById.get(winner.id), photoId: id });
+      mergedById.set(newerRecord.id, { ...mergedById.get(newerRecord.id), photoId: id });
     }
   }
   return imports;

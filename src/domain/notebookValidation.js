@@ -19,10 +19,10 @@ function isText(value, minLength, maxLength) {
   return value.length <= maxLength || isWithinLength(value, maxLength);
 }
 
-/** Removes the owner's photo from `unclaimedPhotos`. False if it is not there, or names another owner. */
-function claimPhoto(owner, ownerType, unclaimedPhotos) {
-  const photo = unclaimedPhotos.get(owner.photoId);
-  return photo?.ownerType === ownerType && photo.ownerId === owner.id && unclaimedPhotos.delete(photo.id);
+/** Removes the owner's photo from `unlinkedPhotos`. False if it is not there, or names another owner. */
+function linkPhoto(owner, ownerType, unlinkedPhotos) {
+  const photo = unlinkedPhotos.get(owner.photoId);
+  return photo?.ownerType === ownerType && photo.ownerId === owner.id && unlinkedPhotos.delete(photo.id);
 }
 
 function findInvalidPhotoField(photo) {
@@ -43,7 +43,7 @@ function findInvalidShopField(shop, references) {
     return 'reading';
   }
   if (!isText(shop.memo, 0, MAX_LENGTHS.memo)) return 'memo';
-  if (shop.photoId !== null && !claimPhoto(shop, 'shop', references.unclaimedPhotos)) return 'photoId';
+  if (shop.photoId !== null && !linkPhoto(shop, 'shop', references.unlinkedPhotos)) return 'photoId';
   if (typeof shop.pinned !== 'boolean') return 'pinned';
   if (!Number.isFinite(shop.manualOrder)) return 'manualOrder';
   if (!isTimestamp(shop.createdAt)) return 'createdAt';
@@ -57,7 +57,7 @@ function findInvalidOrderField(order, references) {
   if (!isText(order.content, 1, MAX_LENGTHS.content)) return 'content';
   if (!ORDER_STATES.includes(order.state)) return 'state';
   if (!isText(order.memo, 0, MAX_LENGTHS.memo)) return 'memo';
-  if (order.photoId !== null && !claimPhoto(order, 'order', references.unclaimedPhotos)) return 'photoId';
+  if (order.photoId !== null && !linkPhoto(order, 'order', references.unlinkedPhotos)) return 'photoId';
   if (!Number.isFinite(order.position)) return 'position';
   if (!isTimestamp(order.createdAt)) return 'createdAt';
   if (!isTimestamp(order.updatedAt)) return 'updatedAt';
@@ -104,12 +104,12 @@ export function validateNotebook(document) {
   const { shops, orders, photos, prefs, pendingFileDeletions = [] } = document;
 
   validateRecords(document, 'photos', findInvalidPhotoField);
-  const unclaimedPhotos = indexById(photos);
-  const shopIds = validateRecords(document, 'shops', findInvalidShopField, { unclaimedPhotos });
-  validateRecords(document, 'orders', findInvalidOrderField, { unclaimedPhotos, shopIds });
+  const unlinkedPhotos = indexById(photos);
+  const shopIds = validateRecords(document, 'shops', findInvalidShopField, { unlinkedPhotos });
+  validateRecords(document, 'orders', findInvalidOrderField, { unlinkedPhotos, shopIds });
 
-  if (unclaimedPhotos.size > 0) {
-    throw createFieldError(`photos[${photos.findIndex((photo) => unclaimedPhotos.has(photo.id))}].ownerId`);
+  if (unlinkedPhotos.size > 0) {
+    throw createFieldError(`photos[${photos.findIndex((photo) => unlinkedPhotos.has(photo.id))}].ownerId`);
   }
   if (!Array.isArray(pendingFileDeletions) || !pendingFileDeletions.every(isPhotoPath)) {
     throw createFieldError('pendingFileDeletions');

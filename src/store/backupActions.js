@@ -9,7 +9,7 @@ import { AppError } from '../domain/errors';
 import { mergeNotebooks } from '../domain/merge';
 import { createEmptyNotebook } from '../domain/notebook';
 import { listPhotoPaths } from '../domain/photos';
-import { attempt } from './attempt';
+import { tryOrLog } from './tryOrLog';
 import { createTimeSlicer } from './timeSlicer';
 
 /** Returns a function to await after each step. It reports progress, lets the UI run, and throws once aborted. */
@@ -77,13 +77,13 @@ export function createBackupActions(store, saveQueue, services) {
       });
       await saveQueue.replaceNotebook(notebook, createId());
     } catch (error) {
-      for (const path of createdPaths) await attempt(() => photoStorage.deleteFile(path), logError);
-      await attempt(photoStorage.clearCache, logError);
+      for (const path of createdPaths) await tryOrLog(() => photoStorage.deleteFile(path), logError);
+      await tryOrLog(photoStorage.clearCache, logError);
       throw error;
     }
   }
 
-  const closeBackup = () => attempt(backupTransfer.clearIncoming, logError);
+  const closeBackup = () => tryOrLog(backupTransfer.clearIncoming, logError);
 
   return {
     /** Writes a backup and opens the share dialog. Resolves to its name and the number of photos that had no file. */
@@ -113,7 +113,7 @@ export function createBackupActions(store, saveQueue, services) {
         await backupTransfer.share(uri, dialogTitle);
         return { fileName, missingPhotoCount: notebook.photos.length - backupNotebook.photos.length };
       } catch (error) {
-        await attempt(backupTransfer.clearOutgoing, logError);
+        await tryOrLog(backupTransfer.clearOutgoing, logError);
         throw error;
       }
     },

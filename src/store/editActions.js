@@ -10,14 +10,14 @@ export function createEditActions(store, saveQueue, { createId, getTimestamp }) 
   const getNotebook = () => store.getState().notebook;
 
   /** Any change ends the previous Undo. */
-  function commit(notebook, undo = null) {
+  function commitChange(notebook, undo = null) {
     store.setState({ notebook, undo });
     saveQueue.scheduleSave();
   }
 
   /** `change` describes the change for the toast. */
-  function commitUndoable(notebook, change) {
-    if (notebook !== getNotebook()) commit(notebook, { change, previousNotebook: getNotebook() });
+  function commitUndoableChange(notebook, change) {
+    if (notebook !== getNotebook()) commitChange(notebook, { change, previousNotebook: getNotebook() });
   }
 
   function appendOrders(notebook, shopId, { contents, state }) {
@@ -29,14 +29,14 @@ export function createEditActions(store, saveQueue, { createId, getTimestamp }) 
     /** Returns the new shop's id. */
     addShop(values) {
       const id = createId();
-      commit(appendOrders(addShop(getNotebook(), { ...values, id }, getTimestamp()), id, values));
+      commitChange(appendOrders(addShop(getNotebook(), { ...values, id }, getTimestamp()), id, values));
       return id;
     },
-    updateShop: (shopId, values) => commit(updateShop(getNotebook(), shopId, values, getTimestamp())),
-    deleteShop: (shopId) => commit(deleteShop(getNotebook(), shopId)),
-    setShopPinned: (shopId, pinned) => commit(setShopPinned(getNotebook(), shopId, pinned, getTimestamp())),
-    moveShop: (shopId, toIndex) => commit(moveShop(getNotebook(), shopId, toIndex)),
-    setSortMode: (sortMode) => commit(setSortMode(getNotebook(), sortMode)),
+    updateShop: (shopId, values) => commitChange(updateShop(getNotebook(), shopId, values, getTimestamp())),
+    deleteShop: (shopId) => commitChange(deleteShop(getNotebook(), shopId)),
+    setShopPinned: (shopId, pinned) => commitChange(setShopPinned(getNotebook(), shopId, pinned, getTimestamp())),
+    moveShop: (shopId, toIndex) => commitChange(moveShop(getNotebook(), shopId, toIndex)),
+    setSortMode: (sortMode) => commitChange(setSortMode(getNotebook(), sortMode)),
 
     recordShopView(shopId) {
       store.setState({ notebook: recordShopView(getNotebook(), shopId, getTimestamp()) });
@@ -44,25 +44,28 @@ export function createEditActions(store, saveQueue, { createId, getTimestamp }) 
     },
 
     addOrders(shopId, values) {
-      commitUndoable(appendOrders(getNotebook(), shopId, values), { type: 'added', count: values.contents.length });
+      commitUndoableChange(appendOrders(getNotebook(), shopId, values), {
+        type: 'added',
+        count: values.contents.length,
+      });
     },
     updateOrder(orderId, values) {
-      commitUndoable(updateOrder(getNotebook(), orderId, values, getTimestamp()), { type: 'updated' });
+      commitUndoableChange(updateOrder(getNotebook(), orderId, values, getTimestamp()), { type: 'updated' });
     },
     changeOrderState(orderId, state) {
-      commitUndoable(changeOrderState(getNotebook(), orderId, state, getTimestamp()), { type: 'moved', state });
+      commitUndoableChange(changeOrderState(getNotebook(), orderId, state, getTimestamp()), { type: 'moved', state });
     },
-    deleteOrder: (orderId) => commitUndoable(deleteOrder(getNotebook(), orderId), { type: 'deleted' }),
-    moveOrder: (orderId, toIndex) => commit(moveOrder(getNotebook(), orderId, toIndex)),
+    deleteOrder: (orderId) => commitUndoableChange(deleteOrder(getNotebook(), orderId), { type: 'deleted' }),
+    moveOrder: (orderId, toIndex) => commitChange(moveOrder(getNotebook(), orderId, toIndex)),
 
     undoLastChange() {
       const { undo } = store.getState();
-      if (undo) commit(revertOrders(getNotebook(), undo.previousNotebook));
+      if (undo) commitChange(revertOrders(getNotebook(), undo.previousNotebook));
     },
 
     /** The save that this schedules deletes the files that Undo was holding. */
     expireUndo() {
-      if (store.getState().undo) commit(getNotebook());
+      if (store.getState().undo) commitChange(getNotebook());
     },
   };
 }

@@ -2,7 +2,7 @@ import { AppError, getErrorCode } from '../domain/errors';
 import { createEmptyNotebook } from '../domain/notebook';
 import { listPhotoPaths } from '../domain/photos';
 import { findRecord } from '../domain/records';
-import { attempt } from './attempt';
+import { tryOrLog } from './tryOrLog';
 
 function hasDraftTarget({ shops, orders }, { params: { shopId, orderId } }) {
   return (!shopId || findRecord(shops, shopId)) && (!orderId || findRecord(orders, orderId));
@@ -24,7 +24,7 @@ export function createLifecycleActions(store, saveQueue, services) {
     const photos = draft?.values.photo ? [...notebook.photos, draft.values.photo] : notebook.photos;
     const knownPaths = new Set([...listPhotoPaths(photos), ...notebook.pendingFileDeletions]);
     for (const path of photoStorage.listPaths()) {
-      if (!knownPaths.has(path)) attempt(() => photoStorage.deleteFile(path), logError);
+      if (!knownPaths.has(path)) tryOrLog(() => photoStorage.deleteFile(path), logError);
     }
   }
 
@@ -32,12 +32,12 @@ export function createLifecycleActions(store, saveQueue, services) {
     async loadNotebook() {
       try {
         const notebook = (await notebookStorage.load()) ?? createEmptyNotebook();
-        store.setState({ draft: (await attempt(() => loadDraft(notebook), logError)) ?? null });
-        await attempt(draftStorage.erase, logError);
+        store.setState({ draft: (await tryOrLog(() => loadDraft(notebook), logError)) ?? null });
+        await tryOrLog(draftStorage.erase, logError);
         saveQueue.adoptSavedNotebook(notebook);
       } catch (error) {
         logError(error);
-        const previousNotebook = (await attempt(notebookStorage.loadPrevious, logError)) ?? null;
+        const previousNotebook = (await tryOrLog(notebookStorage.loadPrevious, logError)) ?? null;
         store.setState({ status: 'failed', recovery: { errorCode: getErrorCode(error), previousNotebook } });
       }
     },
@@ -47,14 +47,14 @@ export function createLifecycleActions(store, saveQueue, services) {
       const tasks = [deleteUnreferencedPhotos, backupTransfer.clearIncoming, backupTransfer.clearOutgoing];
       // With a draft, the picker's cache may hold the photo that was just taken.
       if (!store.getState().draft) tasks.push(photoStorage.clearCache);
-      await Promise.all(tasks.map((task) => attempt(task, logError)));
-      await saveQueue.flush();
+      await Promise.all(tasks.map((task) => tryOrLog(task, logError)));
+      await saveQueue.flushSaves();
     },
 
     /** Leaves the recovery screen with `notebook`. The damaged file is kept. */
     recoverWith: (notebook) => saveQueue.runExclusive(() => saveQueue.replaceNotebook(notebook, createId())),
 
-    flushSaves: saveQueue.flush,
+    flushSaves: saveQueue.flushSaves,
 
     /** Bytes used by the photos and by every copy of the notebook. */
     measureStorage() {

@@ -1,6 +1,6 @@
 import { getPhotoUris } from '../domain/photos';
 import { findRecord } from '../domain/records';
-import { attempt } from './attempt';
+import { tryOrLog } from './tryOrLog';
 
 /** A picked photo has its files at once, but no record until its form is saved. */
 export function createPhotoActions(store, saveQueue, services) {
@@ -11,7 +11,7 @@ export function createPhotoActions(store, saveQueue, services) {
     const { photos, pendingFileDeletions } = store.getState().notebook;
     if (!photoId || findRecord(photos, photoId)) return;
     for (const path of Object.values(getPhotoUris(photoId))) {
-      if (!pendingFileDeletions.includes(path)) attempt(() => photoStorage.deleteFile(path), logError);
+      if (!pendingFileDeletions.includes(path)) tryOrLog(() => photoStorage.deleteFile(path), logError);
     }
   }
 
@@ -30,14 +30,14 @@ export function createPhotoActions(store, saveQueue, services) {
   }
 
   async function acquirePhoto(getSourceUri, draft) {
-    await attempt(() => draftStorage.save(draft), logError);
+    await tryOrLog(() => draftStorage.save(draft), logError);
     try {
       const sourceUri = await getSourceUri();
       return sourceUri && (await importImage(sourceUri));
     } finally {
-      await attempt(draftStorage.erase, logError);
+      await tryOrLog(draftStorage.erase, logError);
       // The picker's copy of the original still has its GPS position.
-      await attempt(photoStorage.clearCache, logError);
+      await tryOrLog(photoStorage.clearCache, logError);
     }
   }
 
@@ -51,7 +51,7 @@ export function createPhotoActions(store, saveQueue, services) {
      * @param {{ routeName: string, params: object, values: object }} draft The form to reopen if the app is killed.
      */
     async pickPhoto(source, draft) {
-      await saveQueue.flush();
+      await saveQueue.flushSaves();
       return acquirePhoto(() => photoPicker.pick(source), draft);
     },
 

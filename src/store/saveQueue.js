@@ -58,13 +58,13 @@ export function createSaveQueue(store, { notebookStorage, photoStorage, logError
   }
 
   /** Saves now. Never rejects: a failure sets `saveErrorCode`, and the change stays in memory for the next attempt. */
-  function flush() {
+  function flushSaves() {
     return runExclusive(saveLatestNotebook);
   }
 
   /** The first timer to fire saves every change so far, which leaves nothing for the later ones to write. */
   function scheduleSave(delayMs = SAVE_DELAY_MS) {
-    setTimeout(flush, delayMs);
+    setTimeout(flushSaves, delayMs);
   }
 
   /** Publishes a notebook that storage already holds. */
@@ -81,5 +81,5 @@ export function createSaveQueue(store, { notebookStorage, photoStorage, logError
     scheduleSave();
   }
 
-  return { runExclusive, flush, scheduleSave, adoptSavedNotebook, replaceNotebook };
+  return { runExclusive, flushSaves, scheduleSave, adoptSavedNotebook, replaceNotebook };
 }

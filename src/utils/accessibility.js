@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-export function announce(message) {
+export function announceMessage(message) {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 /** Has the screen reader speak `message` whenever it changes to a non-empty string. */
 export function useAnnouncement(message) {
   useEffect(() => {
-    if (message) announce(message);
+    if (message) announceMessage(message);
   }, [message]);
 }
 

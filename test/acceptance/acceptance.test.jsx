@@ -10,9 +10,9 @@ import {
   openRow,
   openShopMenu,
   pickPhoto,
-  press,
+  pressButton,
   restartApp,
-  search,
+  searchText,
   selectOption,
   swipeOrder,
   typeText,
@@ -36,10 +36,10 @@ test('check 1: empty first run', async () => {
 test('check 2: batch entry', async () => {
   await launchApp();
 
-  await press('Add shop');
+  await pressButton('Add shop');
   await typeText('Shop name', 'Sample Noodle');
   await typeText('Orders', 'Miso ramen\n\nExtra egg\n');
-  await press('Save');
+  await pressButton('Save');
 
   expect(getListOutline()).toEqual(['Usual, 2', 'Miso ramen', 'Extra egg', 'Next to try, 0', 'Tried, 0']);
 });
@@ -66,7 +66,7 @@ test('check 4: swipe and undo', async () => {
   expect(screen.getByText('Moved to Tried')).toBeOnTheScreen();
 
   await advanceTime(3500);
-  await press('Undo');
+  await pressButton('Undo');
   expect(getListOutline()).toEqual(['Usual, 0', 'Next to try, 2', 'Gyoza', 'Tsukemen', 'Tried, 0']);
 });
 
@@ -88,7 +88,7 @@ test('check 6: pin', async () => {
   const expectedOutline = ['Pinned, 1', 'Oldest', 'All shops, 2', 'Newest', 'Middle'];
 
   await openShopMenu('Oldest');
-  await press('Pin');
+  await pressButton('Pin');
   expect(getListOutline()).toEqual(expectedOutline);
 
   await restartApp(phone);
@@ -112,7 +112,7 @@ test('check 8: search on memo', async () => {
   const orders = [buildOrder({ id: 'Fish taco' }), buildOrder({ id: 'Al pastor', memo: 'no onions', position: 1 })];
   await launchApp({ notebook: buildNotebook({ shops, orders }) });
 
-  await search('ONIONS');
+  await searchText('ONIONS');
   expect(screen.getByRole('heading', { name: 'Orders, 1' })).toBeOnTheScreen();
   expect(within(screen.getByTestId('order-result')).getByText('Taco Verde')).toBeOnTheScreen();
 
@@ -125,15 +125,15 @@ test('check 9: photo denied', async () => {
   const { device, disk } = await launchApp();
   device.permissions.library = 'denied';
   Linking.openSettings.mockResolvedValue();
-  await press('Add shop');
+  await pressButton('Add shop');
   await typeText('Shop name', 'Aoi');
 
   await pickPhoto();
   expect(screen.getByText('Photo access is off')).toBeOnTheScreen();
-  await press('Open Settings');
+  await pressButton('Open Settings');
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 
-  await press('Save');
+  await pressButton('Save');
   await waitForSave();
   expect(readSavedNotebook(disk).shops).toMatchObject([{ name: 'Aoi', photoId: null }]);
 });
@@ -143,15 +143,15 @@ test('check 10: cascade delete', async () => {
   const { disk } = await launchApp({ notebook: buildNotebook({ shops: buildShops(['shop', 'other']), orders }) });
   await openRow('shop');
 
-  await press('Shop menu');
-  await press('Delete shop');
-  await press('Delete');
+  await pressButton('Shop menu');
+  await pressButton('Delete shop');
+  await pressButton('Delete');
   await waitForSave();
 
   expect(getListOutline()).toEqual(['All shops, 1', 'other']);
   expect(screen.queryByText('Recently viewed')).toBeNull();
   expect(listPhotoFiles(disk)).toEqual([]);
-  await press('Settings');
+  await pressButton('Settings');
   expect(screen.getByLabelText('Orders: 0')).toBeOnTheScreen();
   expect(screen.getByLabelText('Photos: 0')).toBeOnTheScreen();
 });
@@ -165,16 +165,16 @@ test('check 11: offline', async () => {
   }
   const { loggedErrors } = await launchApp();
 
-  await press('Add shop');
+  await pressButton('Add shop');
   await typeText('Shop name', 'Aoi');
   await typeText('Orders', 'Karaage');
   await pickPhoto();
-  await press('Save');
+  await pressButton('Save');
   await openRow('Karaage');
   await typeText('Memo', 'less rice');
-  await press('Save');
-  await press('Back');
-  await search('less rice');
+  await pressButton('Save');
+  await pressButton('Back');
+  await searchText('less rice');
   await waitForSave();
 
   expect(getButton('Karaage, less rice, Aoi, Usual')).toBeOnTheScreen();

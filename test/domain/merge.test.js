@@ -4,7 +4,7 @@ import { buildNotebook, buildOrder, buildShop, getTimestampAfter } from '../supp
 
 const NEWER = { updatedAt: getTimestampAfter(5) };
 
-function merge(localRecords, backupRecords) {
+function mergeRecords(localRecords, backupRecords) {
   return mergeNotebooks(buildNotebook(localRecords), buildNotebook(backupRecords), () => 'new-id');
 }
 
@@ -13,7 +13,7 @@ function getPositions(notebook, state) {
 }
 
 test('a newer backup record wins', () => {
-  const { notebook } = merge({}, { shops: [buildShop({ name: 'Backup', ...NEWER })] });
+  const { notebook } = mergeRecords({}, { shops: [buildShop({ name: 'Backup', ...NEWER })] });
 
   expect(notebook.shops).toMatchObject([{ name: 'Backup' }]);
 });
@@ -22,19 +22,19 @@ test.each([
   ['newer', NEWER],
   ['equally old', {}],
 ])('a %s local record is kept', (_, fields) => {
-  const { notebook } = merge({ shops: [buildShop({ name: 'Local', ...fields })] }, {});
+  const { notebook } = mergeRecords({ shops: [buildShop({ name: 'Local', ...fields })] }, {});
 
   expect(notebook.shops).toMatchObject([{ name: 'Local' }]);
 });
 
 test('keeps the records that the backup lacks', () => {
-  const { notebook } = merge({ orders: [buildOrder()] }, { shops: [buildShop({ id: 'other' })] });
+  const { notebook } = mergeRecords({ orders: [buildOrder()] }, { shops: [buildShop({ id: 'other' })] });
 
   expect(notebook).toMatchObject({ shops: [{ id: 'shop' }, { id: 'other' }], orders: [{ id: 'order' }] });
 });
 
 test('counts added and updated records', () => {
-  const { counts } = merge(
+  const { counts } = mergeRecords(
     { orders: [buildOrder()] },
     { orders: [buildOrder(NEWER), buildOrder({ id: 'egg', photoId: 'photo' })] },
   );
@@ -45,7 +45,7 @@ test('counts added and updated records', () => {
 test('a deleted order returns to its old position while that is free', () => {
   const orders = ['a', 'b', 'c'].map((id, position) => buildOrder({ id, position }));
 
-  const { notebook } = merge({ orders: [orders[0], orders[2]] }, { orders });
+  const { notebook } = mergeRecords({ orders: [orders[0], orders[2]] }, { orders });
 
   expect(getPositions(notebook, 'usual').map(([id]) => id)).toEqual(['a', 'b', 'c']);
 });
@@ -53,7 +53,7 @@ test('a deleted order returns to its old position while that is free', () => {
 test('orders whose positions are taken go to the end, in their own order', () => {
   const backupOrders = [buildOrder({ id: 'second', position: 1 }), buildOrder({ id: 'first' })];
 
-  const { notebook } = merge({ orders: [buildOrder({ id: 'local' })] }, { orders: backupOrders });
+  const { notebook } = mergeRecords({ orders: [buildOrder({ id: 'local' })] }, { orders: backupOrders });
 
   expect(getPositions(notebook, 'usual')).toEqual([
     ['local', 0],
@@ -63,7 +63,7 @@ test('orders whose positions are taken go to the end, in their own order', () =>
 });
 
 test('an updated order keeps its local position', () => {
-  const { notebook } = merge({ orders: [buildOrder({ position: 4 })] }, { orders: [buildOrder(NEWER)] });
+  const { notebook } = mergeRecords({ orders: [buildOrder({ position: 4 })] }, { orders: [buildOrder(NEWER)] });
 
   expect(getPositions(notebook, 'usual')).toEqual([['order', 4]]);
 });
@@ -71,13 +71,13 @@ test('an updated order keeps its local position', () => {
 test('an updated shop keeps the later view', () => {
   const lastViewedAt = getTimestampAfter(9);
 
-  const { notebook } = merge({ shops: [buildShop({ lastViewedAt })] }, { shops: [buildShop(NEWER)] });
+  const { notebook } = mergeRecords({ shops: [buildShop({ lastViewedAt })] }, { shops: [buildShop(NEWER)] });
 
   expect(notebook.shops[0].lastViewedAt).toBe(lastViewedAt);
 });
 
-test('a winning record brings its photo, and the replaced files are queued', () => {
-  const { notebook } = merge(
+test('a newer record imports its photo, and the replaced files are queued', () => {
+  const { notebook } = mergeRecords(
     { shops: [buildShop({ photoId: 'local' })] },
     { shops: [buildShop({ photoId: 'backup', ...NEWER })] },
   );
@@ -88,14 +88,14 @@ test('a winning record brings its photo, and the replaced files are queued', () 
   });
 });
 
-test('the photo of a losing record is not imported', () => {
-  const { importPaths } = merge({ shops: [buildShop(NEWER)] }, { shops: [buildShop({ photoId: 'backup' })] });
+test('the photo of an older record is not imported', () => {
+  const { importPaths } = mergeRecords({ shops: [buildShop(NEWER)] }, { shops: [buildShop({ photoId: 'backup' })] });
 
   expect(importPaths.size).toBe(0);
 });
 
 test("a photo whose id belongs to another owner's photo gets a new id", () => {
-  const { notebook, importPaths } = merge(
+  const { notebook, importPaths } = mergeRecords(
     { shops: [buildShop({ photoId: 'same' })] },
     { shops: [buildShop({ id: 'other', photoId: 'same' })] },
   );

@@ -14,7 +14,7 @@ export async function startSwipe(page, locator, distance) {
   await page.mouse.move(x + distance, y, { steps: STEP_COUNT });
 }
 
-export async function swipe(page, locator, distance) {
+export async function swipeElement(page, locator, distance) {
   await startSwipe(page, locator, distance);
   await page.mouse.up();
 }
@@ -39,12 +39,12 @@ export async function startDrag(page, handle, distance) {
   }
 }
 
-export async function drag(page, handle, distance) {
+export async function dragElement(page, handle, distance) {
   await startDrag(page, handle, distance);
   await page.mouse.up();
 }
 
-export function longPress(locator) {
+export function longPressElement(locator) {
   return locator.click({ delay: 700 });
 }
 

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import path from 'node:path';
-import { drag, swipe, uploadFile } from './gestures';
+import { dragElement, swipeElement, uploadFile } from './gestures';
 
 const IMAGE_PATH = path.resolve(__dirname, '../../src/assets/icon.png');
 
@@ -55,7 +55,7 @@ test('check 4: swipe and undo', async ({ page }) => {
   await page.goto('/?scenario=sample');
   await getButton(page, 'Recently viewed: 麺屋こはく').click();
 
-  await swipe(page, page.getByText('辛つけ麺'), 120);
+  await swipeElement(page, page.getByText('辛つけ麺'), 120);
   await expect(page.getByText('Moved to Tried')).toBeVisible();
   await expectTexts(page, 'order-content', [...usualOrders, '焼き餃子', '塩ラーメン', '辛つけ麺']);
 
@@ -67,7 +67,7 @@ test('check 7: manual reorder', async ({ page }) => {
   await page.goto('/?scenario=sample');
   await page.getByRole('radio', { name: 'Manual' }).click();
 
-  await drag(page, getButton(page, 'Reorder あおい亭'), -80);
+  await dragElement(page, getButton(page, 'Reorder あおい亭'), -80);
 
   await expectTexts(page, 'shop-name', ['麺屋こはく', 'Harbor Coffee', 'あおい亭', 'さくら食堂']);
 });
@@ -76,7 +76,7 @@ test('a drag out of its section returns to the edge of that section', async ({ p
   await page.goto('/?scenario=sample');
   await page.getByRole('radio', { name: 'Manual' }).click();
 
-  await drag(page, getButton(page, 'Reorder さくら食堂'), -200);
+  await dragElement(page, getButton(page, 'Reorder さくら食堂'), -200);
 
   await expectTexts(page, 'shop-name', ['麺屋こはく', 'Harbor Coffee', 'さくら食堂', 'あおい亭']);
 });

@@ -3,7 +3,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import en from '../../src/i18n/en';
 import ja from '../../src/i18n/ja';
 import { AVATAR_GRADIENTS, THEMES, TONES, TOUCH_TARGET } from '../../src/utils/theme';
-import { launchApp, openRow, openShopMenu, press, search, selectOption, swipeOrder } from '../support/app';
+import { launchApp, openRow, openShopMenu, pressButton, searchText, selectOption, swipeOrder } from '../support/app';
 import { buildNotebook, buildOrder, buildShop, TIMESTAMP } from '../support/builders';
 
 function listStrings(strings, prefix = '') {
@@ -84,13 +84,13 @@ describe.each(Object.entries(THEMES))('the %s theme', (_, { colors }) => {
 
 test.each([
   ['Home in Manual mode', [() => selectOption('Manual')]],
-  ['search', [() => search('order')]],
+  ['search', [() => searchText('order')]],
   ['the shop menu', [() => openShopMenu('shop')]],
-  ['Add shop', [() => press('Add shop')]],
-  ['Shop detail', [() => openRow('shop'), () => swipeOrder('order', -120), () => press('Move to Tried')]],
+  ['Add shop', [() => pressButton('Add shop')]],
+  ['Shop detail', [() => openRow('shop'), () => swipeOrder('order', -120), () => pressButton('Move to Tried')]],
   ['Order edit', [() => openRow('shop'), () => openRow('order')]],
-  ['Settings', [() => press('Settings')]],
-  ['a dialog', [() => press('Settings'), () => press('Delete all data')]],
+  ['Settings', [() => pressButton('Settings')]],
+  ['a dialog', [() => pressButton('Settings'), () => pressButton('Delete all data')]],
 ])('every control of %s has a label and a 48-point target', async (_, steps) => {
   const shops = [buildShop({ photoId: 'front', lastViewedAt: TIMESTAMP })];
   await launchApp({ notebook: buildNotebook({ shops, orders: [buildOrder({ photoId: 'dish' })] }) });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { getButton, getText, launchApp, openRow, openShopMenu, press } from '../support/app';
+import { getButton, getText, launchApp, openRow, openShopMenu, pressButton } from '../support/app';
 import { buildNotebook, buildOrder, buildShop, TIMESTAMP } from '../support/builders';
 
 const NOTEBOOK = buildNotebook({
@@ -13,8 +13,8 @@ const NOTEBOOK = buildNotebook({
 
 async function openCounterView() {
   await launchApp({ notebook: NOTEBOOK });
-  await press('Recently viewed: shop');
-  await press('Counter view');
+  await pressButton('Recently viewed: shop');
+  await pressButton('Counter view');
 }
 
 test('two taps from launch show only the usual orders, with their whole memo', async () => {
@@ -42,7 +42,7 @@ test('keeps the screen awake until it closes', async () => {
   expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
   expect(deactivateKeepAwake).not.toHaveBeenCalled();
 
-  await press('Close');
+  await pressButton('Close');
 
   expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });
@@ -51,7 +51,7 @@ test("opens from Home's long-press menu", async () => {
   await launchApp({ notebook: NOTEBOOK });
 
   await openShopMenu('shop');
-  await press('Counter view');
+  await pressButton('Counter view');
 
   expect(screen.getByTestId('counter-order')).toBeOnTheScreen();
 });

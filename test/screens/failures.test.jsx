@@ -7,7 +7,7 @@ import {
   getButton,
   getListOutline,
   launchApp,
-  press,
+  pressButton,
   selectOption,
   typeText,
   waitForSave,
@@ -56,7 +56,7 @@ test('Retry opens the notebook once it can be read', async () => {
   expect(screen.getByText('Can’t open your notebook')).toBeOnTheScreen();
 
   clearFaults(disk);
-  await press('Retry');
+  await pressButton('Retry');
 
   expect(getListOutline()).toEqual(['All shops, 1', 'shop']);
 });
@@ -64,7 +64,7 @@ test('Retry opens the notebook once it can be read', async () => {
 test('a Retry that fails says so', async () => {
   await launchApp({ disk: createDamagedDisk() });
 
-  await press('Retry');
+  await pressButton('Retry');
 
   expect(screen.getByText('It still can’t be opened.')).toBeOnTheScreen();
 });
@@ -84,7 +84,7 @@ test('an invalid previous copy is not offered', async () => {
 test('the previous copy opens, and the damaged file is kept', async () => {
   const { disk } = await launchApp({ disk: createDamagedDisk(buildNotebook()) });
 
-  await press('Use the previous copy');
+  await pressButton('Use the previous copy');
 
   expect(getListOutline()).toEqual(['All shops, 1', 'shop']);
   expect(readDamagedCopies(disk)).toEqual(['damaged text']);
@@ -95,8 +95,8 @@ test('a backup is merged into the previous copy, and the damaged file is kept', 
   const { disk, user } = await launchApp({ disk: createDamagedDisk(buildNotebook()) });
   user.chooseFile = async () => backupBytes;
 
-  await press('Restore from a backup');
-  await press('Restore');
+  await pressButton('Restore from a backup');
+  await pressButton('Restore');
 
   expect(getListOutline()).toEqual(['All shops, 2', 'backup', 'shop']);
   expect(readDamagedCopies(disk)).toEqual(['damaged text']);
@@ -105,8 +105,8 @@ test('a backup is merged into the previous copy, and the damaged file is kept', 
 test('a new notebook starts after confirmation, and the damaged file is kept', async () => {
   const { disk } = await launchApp({ disk: createDamagedDisk() });
 
-  await press('Start a new notebook');
-  await press('Start new');
+  await pressButton('Start a new notebook');
+  await pressButton('Start new');
 
   expect(screen.getByText('No shops yet')).toBeOnTheScreen();
   expect(readDamagedCopies(disk)).toEqual(['damaged text']);
@@ -116,10 +116,10 @@ describe('a failed save', () => {
   async function failSave() {
     const phone = await launchApp();
     failOperation(phone.disk, 'write');
-    await press('Add shop');
+    await pressButton('Add shop');
     await typeText('Shop name', 'Aoi');
     await typeText('Orders', 'Karaage');
-    await press('Save');
+    await pressButton('Save');
     await waitForSave();
     return phone;
   }
@@ -135,7 +135,7 @@ describe('a failed save', () => {
     const { disk } = await failSave();
     clearFaults(disk);
 
-    await press('Retry');
+    await pressButton('Retry');
 
     expect(readSavedNotebook(disk).orders).toMatchObject([{ content: 'Karaage' }]);
     expect(screen.queryByRole('alert')).toBeNull();
@@ -144,7 +144,7 @@ describe('a failed save', () => {
   test('says so when Retry fails too', async () => {
     await failSave();
 
-    await press('Retry');
+    await pressButton('Retry');
 
     expect(screen.getByText('Still couldn’t save your changes')).toBeOnTheScreen();
   });
@@ -157,9 +157,9 @@ test('a render error shows the error screen, and Retry returns to Home', async (
     throw new Error('Injected render error');
   };
 
-  await press('Settings');
+  await pressButton('Settings');
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
-  await press('Retry');
+  await pressButton('Retry');
 
   expect(getButton('Add shop')).toBeOnTheScreen();
   consoleError.mockRestore();

@@ -10,10 +10,10 @@ import {
   openRow,
   openShopMenu,
   performAccessibilityAction,
-  press,
+  pressButton,
   pressAndroidBack,
   restartApp,
-  search,
+  searchText,
   selectOption,
   swipeOrder,
   typeText,
@@ -56,7 +56,7 @@ test('Recently viewed lists the latest shop first', async () => {
 
   for (const name of ['C', 'A']) {
     await openRow(name);
-    await press('Back');
+    await pressButton('Back');
   }
 
   const labels = screen.getAllByLabelText(/^Recently viewed: /).map((tile) => tile.props.accessibilityLabel);
@@ -69,7 +69,7 @@ test('the delete dialog counts what goes with the shop', async () => {
   });
 
   await openShopMenu('shop');
-  await press('Delete');
+  await pressButton('Delete');
 
   expect(screen.getByText('Its 2 orders and 1 photo will be deleted too.')).toBeOnTheScreen();
 });
@@ -77,7 +77,7 @@ test('the delete dialog counts what goes with the shop', async () => {
 test('Android Back closes the delete dialog without deleting', async () => {
   await launchWithShops();
   await openShopMenu('D');
-  await press('Delete');
+  await pressButton('Delete');
 
   await pressAndroidBack();
 
@@ -88,7 +88,7 @@ test('a name that looks like a placeholder is shown as typed', async () => {
   await launchApp({ notebook: buildNotebook({ shops: [buildShop({ name: 'A, %{name} $& {{x}}' })] }) });
 
   await openShopMenu('A');
-  await press('Delete');
+  await pressButton('Delete');
 
   expect(screen.getByText('Delete A, %{name} $& {{x}}?')).toBeOnTheScreen();
 });
@@ -159,7 +159,7 @@ describe('search', () => {
   test('groups the results as Shops and Orders', async () => {
     await launchForSearch();
 
-    await search('onion');
+    await searchText('onion');
 
     expect(getListOutline()).toEqual(['Shops, 1', 'Onion Bros', 'Orders, 1']);
   });
@@ -167,7 +167,7 @@ describe('search', () => {
   test('an order result shows the matching memo line, its shop and its state', async () => {
     await launchForSearch();
 
-    await search('onion');
+    await searchText('onion');
 
     expect(getButton('Shio, more green onion, 松屋, Tried')).toBeOnTheScreen();
   });
@@ -175,14 +175,14 @@ describe('search', () => {
   test('a match on the reading shows the reading, highlighted', async () => {
     await launchForSearch();
 
-    await search('マツ');
+    await searchText('マツ');
 
     expect(screen.getByTestId('search-match')).toHaveTextContent('まつ');
   });
 
   test('a shop result opens the shop', async () => {
     await launchForSearch();
-    await search('まつや');
+    await searchText('まつや');
 
     await openRow('松屋');
 
@@ -192,26 +192,26 @@ describe('search', () => {
   test('names the query when nothing is found', async () => {
     await launchForSearch();
 
-    await search('pizza');
+    await searchText('pizza');
 
     expect(screen.getByText("Nothing found for 'pizza'")).toBeOnTheScreen();
   });
 
   test('a query that finds nothing can start a new shop', async () => {
     await launchForSearch();
-    await search('Pizza Sole');
+    await searchText('Pizza Sole');
 
-    await press('Add it as a shop');
+    await pressButton('Add it as a shop');
 
     expect(screen.getByLabelText('Shop name')).toHaveDisplayValue('Pizza Sole');
   });
 
   test.each([
-    ['the clear button', () => press('Clear search')],
+    ['the clear button', () => pressButton('Clear search')],
     ['Android Back', pressAndroidBack],
   ])('%s returns to the list', async (_, leaveSearch) => {
     await launchForSearch();
-    await search('pizza');
+    await searchText('pizza');
 
     await leaveSearch();
 
@@ -220,7 +220,7 @@ describe('search', () => {
 
   test('Android Back from a result returns to the results', async () => {
     await launchForSearch();
-    await search('まつや');
+    await searchText('まつや');
     await openRow('松屋');
 
     await pressAndroidBack();

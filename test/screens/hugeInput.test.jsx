@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, openRow, press, search, typeText } from '../support/app';
+import { launchApp, openRow, pressButton, searchText, typeText } from '../support/app';
 import { buildNotebook, buildOrder } from '../support/builders';
 
 const MEGABYTE_TEXT = 'あ a'.repeat(350_000);
@@ -11,10 +11,10 @@ async function openOrderEdit() {
 
 async function openAddOrders() {
   await openRow('shop');
-  await press('Add orders');
+  await pressButton('Add orders');
 }
 
-const openAddShop = () => press('Add shop');
+const openAddShop = () => pressButton('Add shop');
 
 beforeEach(() => launchApp({ notebook: buildNotebook({ orders: [buildOrder()] }) }));
 
@@ -30,7 +30,7 @@ test.each([
   await openForm();
 
   await typeText(label, MEGABYTE_TEXT);
-  await press('Save');
+  await pressButton('Save');
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -44,17 +44,17 @@ test('Add orders refuses 1 MB of short lines', async () => {
 });
 
 test('search refuses 1 MB', async () => {
-  await search(MEGABYTE_TEXT);
+  await searchText(MEGABYTE_TEXT);
 
   expect(screen.getByText('That search is too long')).toBeOnTheScreen();
 });
 
 test('Delete all data refuses 1 MB', async () => {
-  await press('Settings');
-  await press('Delete all data');
+  await pressButton('Settings');
+  await pressButton('Delete all data');
 
   await typeText('Type “delete” to confirm', MEGABYTE_TEXT);
-  await press('Delete');
+  await pressButton('Delete');
 
   expect(screen.getByText('That doesn’t match “delete”')).toBeOnTheScreen();
 });

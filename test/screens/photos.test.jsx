@@ -10,7 +10,7 @@ import {
   launchApp,
   openRow,
   pickPhoto,
-  press,
+  pressButton,
   typeText,
   waitForSave,
 } from '../support/app';
@@ -33,7 +33,7 @@ async function waitForUndoToExpire() {
 }
 
 /** Keeps the picker open until the returned function is called with the image. */
-function holdPicker({ user }) {
+function deferPick({ user }) {
   let resolvePick;
   user.chooseImage = () => new Promise((resolve) => (resolvePick = resolve));
   return (imageBytes) => resolvePick(imageBytes);
@@ -43,7 +43,7 @@ test('a replaced photo leaves only the new files', async () => {
   const { disk } = await openOrderWithPhoto();
 
   await pickPhoto('Replace photo', 'Take a photo');
-  await press('Save');
+  await pressButton('Save');
   await waitForUndoToExpire();
 
   const [photo] = readSavedNotebook(disk).photos;
@@ -54,8 +54,8 @@ test('a replaced photo leaves only the new files', async () => {
 test('a removed photo leaves no file', async () => {
   const { disk } = await openOrderWithPhoto();
 
-  await press('Remove photo');
-  await press('Save');
+  await pressButton('Remove photo');
+  await pressButton('Save');
   await waitForUndoToExpire();
 
   expect(listPhotoFiles(disk)).toEqual([]);
@@ -66,26 +66,26 @@ test('cancelling the form keeps the old photo and removes each new one', async (
   await pickPhoto('Replace photo');
   await pickPhoto('Replace photo');
 
-  await press('Cancel');
-  await press('Discard');
+  await pressButton('Cancel');
+  await pressButton('Discard');
 
   expect(listPhotoFiles(disk)).toEqual(OLD_FILES);
 });
 
 test('undoing a deletion from the form keeps the photo files', async () => {
   const { disk } = await openOrderWithPhoto();
-  await press('Delete');
-  await press('Delete');
+  await pressButton('Delete');
+  await pressButton('Delete');
   await waitForSave();
 
-  await press('Undo');
+  await pressButton('Undo');
   await waitForUndoToExpire();
 
   expect(listPhotoFiles(disk)).toEqual(OLD_FILES);
 });
 
 test('Save waits while a photo is being prepared', async () => {
-  holdPicker(await openOrderWithPhoto());
+  deferPick(await openOrderWithPhoto());
 
   await pickPhoto('Replace photo');
 
@@ -95,9 +95,9 @@ test('Save waits while a photo is being prepared', async () => {
 
 test('a photo that arrives after the form has closed is removed', async () => {
   const phone = await openOrderWithPhoto();
-  const finishPick = holdPicker(phone);
+  const finishPick = deferPick(phone);
   await pickPhoto('Replace photo');
-  await press('Cancel');
+  await pressButton('Cancel');
 
   finishPick(createFakeJpeg());
   await advanceTime(50);
@@ -113,8 +113,8 @@ test('with no space for a photo, the text saves and the earlier photo stays', as
 
   await pickPhoto('Replace photo');
   expect(screen.getByText('Not enough space')).toBeOnTheScreen();
-  await press('OK');
-  await press('Save');
+  await pressButton('OK');
+  await pressButton('Save');
   await waitForSave();
 
   expect(readSavedNotebook(disk).orders).toMatchObject([{ memo: 'Less rice', photoId: 'old' }]);
@@ -142,7 +142,7 @@ describe('when the app is killed while the camera is open', () => {
     const phone = await openOrderWithPhoto();
     await typeText('Memo', 'Less rice');
     await pickPhoto('Replace photo');
-    holdPicker(phone);
+    deferPick(phone);
     await pickPhoto('Replace photo', 'Take a photo');
     return launchApp({ disk: killApp(phone), preparePhone: ({ device }) => (device.pendingImage = pendingImage) });
   }
@@ -159,7 +159,7 @@ describe('when the app is killed while the camera is open', () => {
   ])('the form saves %s', async (_, pendingImage, expectedWidth) => {
     const { disk } = await killAndRelaunch(pendingImage);
 
-    await press('Save');
+    await pressButton('Save');
     await waitForUndoToExpire();
 
     const [photo] = readSavedNotebook(disk).photos;
@@ -187,7 +187,7 @@ describe('the viewer', () => {
   async function openViewer() {
     await launchApp({ notebook: SHOP_PHOTO_NOTEBOOK });
     await openRow('shop');
-    await press('View photo');
+    await pressButton('View photo');
   }
 
   async function fireGesture(testId, events) {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { version } from '../../package.json';
 import { createDisk } from '../fakes/disk';
-import { advanceTime, getListOutline, launchApp, press, typeText, waitForSave } from '../support/app';
+import { advanceTime, getListOutline, launchApp, pressButton, typeText, waitForSave } from '../support/app';
 import { createBackup } from '../support/backups';
 import { buildNotebook, buildOrder, buildPhoto, buildShop } from '../support/builders';
 import { createDiskWith, failOperation } from '../support/testPhone';
@@ -15,14 +15,14 @@ const NOTEBOOK = buildNotebook({
 
 async function openSettings(disk = createDiskWith(NOTEBOOK)) {
   const phone = await launchApp({ disk });
-  await press('Settings');
+  await pressButton('Settings');
   return phone;
 }
 
 async function deleteAllData(typedText) {
-  await press('Delete all data');
+  await pressButton('Delete all data');
   await typeText('Type “delete” to confirm', typedText);
-  await press('Delete');
+  await pressButton('Delete');
 }
 
 test('summarizes the storage', async () => {
@@ -64,11 +64,11 @@ test('Delete all data removes every file and cached image', async () => {
 
 test('Delete all data takes the Japanese word in Japanese', async () => {
   await launchApp({ notebook: NOTEBOOK, languages: ['ja'] });
-  await press('設定');
-  await press('すべてのデータを削除');
+  await pressButton('設定');
+  await pressButton('すべてのデータを削除');
 
   await typeText('確認のため「削除」と入力', '削除');
-  await press('削除');
+  await pressButton('削除');
 
   expect(screen.getByText('お店はまだありません')).toBeOnTheScreen();
 });
@@ -85,7 +85,7 @@ test('Delete all data reports a failure', async () => {
 test('Save a backup shares one file, and does not claim that it was saved', async () => {
   const { user } = await openSettings();
 
-  await press('Save a backup');
+  await pressButton('Save a backup');
 
   expect(user.receivedFiles).toHaveLength(1);
   expect(screen.getByText(/can’t tell whether the file was saved/)).toBeOnTheScreen();
@@ -95,10 +95,10 @@ test('a backup in progress can be cancelled', async () => {
   const { user, services, disk } = await openSettings();
   const { readFile } = services.photoStorage;
   services.photoStorage.readFile = (path) => new Promise((resolve) => setTimeout(() => resolve(readFile(path)), 500));
-  await press('Save a backup');
+  await pressButton('Save a backup');
   expect(screen.getByRole('progressbar')).toBeOnTheScreen();
 
-  await press('Cancel');
+  await pressButton('Cancel');
   await advanceTime(2000);
 
   expect(user.receivedFiles).toEqual([]);
@@ -109,7 +109,7 @@ test('a backup in progress can be cancelled', async () => {
 describe('restore', () => {
   async function pickBackup({ user }, bytes) {
     user.chooseFile = async () => bytes;
-    await press('Restore from a backup');
+    await pressButton('Restore from a backup');
   }
 
   test('first shows the date and what will be added', async () => {
@@ -126,7 +126,7 @@ describe('restore', () => {
     const phone = await launchApp();
     await pickBackup(phone, backupBytes);
 
-    await press('Cancel');
+    await pressButton('Cancel');
 
     expect([...phone.disk.files.keys()].filter((uri) => uri.startsWith('file:'))).toEqual([]);
   });
@@ -135,8 +135,8 @@ describe('restore', () => {
     const backupBytes = await createBackup(NOTEBOOK);
     await pickBackup(await launchApp(), backupBytes);
 
-    await press('Restore');
-    await press('Done');
+    await pressButton('Restore');
+    await pressButton('Done');
 
     expect(getListOutline()).toEqual(['All shops, 1', 'shop']);
   });

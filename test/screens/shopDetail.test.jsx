@@ -11,7 +11,7 @@ import {
   matchRow,
   openRow,
   performAccessibilityAction,
-  press,
+  pressButton,
   swipeOrder,
   typeText,
   waitForSave,
@@ -48,9 +48,9 @@ test('a row shows only the first line of its memo', async () => {
 test('Add orders appends to the section', async () => {
   await openShop();
 
-  await press('Add orders');
+  await pressButton('Add orders');
   await typeText('Orders', 'Rice');
-  await press('Save');
+  await pressButton('Save');
 
   expect(getListOutline().slice(0, 4)).toEqual(['Usual, 3', 'Miso', 'Egg', 'Rice']);
 });
@@ -88,7 +88,7 @@ test('a left swipe offers the other states', async () => {
   await openShop();
 
   await swipeOrder('Gyoza', -120);
-  await press('Move to Usual');
+  await pressButton('Move to Usual');
 
   expect(getListOutline().slice(0, 4)).toEqual(['Usual, 3', 'Miso', 'Egg', 'Gyoza']);
 });
@@ -106,9 +106,9 @@ test('a swipe deletion can be undone', async () => {
   await openShop();
   await swipeOrder('Miso', -120);
 
-  await press('Delete');
+  await pressButton('Delete');
   expect(getListOutline()).not.toContain('Miso');
-  await press('Undo');
+  await pressButton('Undo');
   expect(getListOutline()).toEqual(INITIAL_OUTLINE);
 });
 
@@ -117,7 +117,7 @@ test('Undo restores the whole stored record', async () => {
   await swipeOrder('Gyoza', 120);
   await waitForSave();
 
-  await press('Undo');
+  await pressButton('Undo');
   await waitForSave();
 
   expect(readSavedNotebook(disk).orders).toEqual(ORDERS);
@@ -128,7 +128,7 @@ test('Undo reverts the latest change only', async () => {
   await swipeOrder('Gyoza', 120);
   await swipeOrder('Shio', 120);
 
-  await press('Undo');
+  await pressButton('Undo');
 
   expect(getListOutline()).toEqual(['Usual, 2', 'Miso', 'Egg', 'Next to try, 0', 'Tried, 2', 'Shio', 'Gyoza']);
 });
@@ -165,7 +165,7 @@ test('Order edit saves the content', async () => {
 
   await openRow('Gyoza');
   await typeText('Order', ' Fried gyoza ');
-  await press('Save');
+  await pressButton('Save');
 
   expect(getListOutline()).toContain('Fried gyoza');
 });
@@ -174,9 +174,9 @@ test('Order edit deletes after confirmation', async () => {
   await openShop();
   await openRow('Gyoza');
 
-  await press('Delete');
+  await pressButton('Delete');
   expect(screen.getByText('Delete this order?')).toBeOnTheScreen();
-  await press('Delete');
+  await pressButton('Delete');
 
   expect(getListOutline()).not.toContain('Gyoza');
 });
@@ -184,20 +184,20 @@ test('Order edit deletes after confirmation', async () => {
 test('the header pins the shop', async () => {
   await openShop();
 
-  await press('Pin');
-  await press('Back');
+  await pressButton('Pin');
+  await pressButton('Back');
 
   expect(getListOutline()).toEqual(['Pinned, 1', 'shop']);
 });
 
 test('reordering changes the first usual order on Home', async () => {
   await openShop();
-  await press('Shop menu');
-  await press('Reorder orders');
+  await pressButton('Shop menu');
+  await pressButton('Reorder orders');
 
   await dropRow(2, 1);
-  await press('Back');
-  await press('Back');
+  await pressButton('Back');
+  await pressButton('Back');
 
   expect(getButton('shop, Egg, 2 usual')).toBeOnTheScreen();
 });

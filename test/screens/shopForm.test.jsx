@@ -5,7 +5,7 @@ import {
   getListOutline,
   launchApp,
   openShopMenu,
-  press,
+  pressButton,
   pressAndroidBack,
   selectOption,
   typeText,
@@ -16,7 +16,7 @@ import { readSavedNotebook } from '../support/testPhone';
 
 async function openAddShop(notebook) {
   const phone = await launchApp({ notebook });
-  await press('Add shop');
+  await pressButton('Add shop');
   return phone;
 }
 
@@ -30,7 +30,7 @@ test('rejects a blank name inline', async () => {
   await openAddShop();
 
   await typeText('Shop name', '　');
-  await press('Save');
+  await pressButton('Save');
 
   expect(screen.getByText('Enter a shop name')).toBeOnTheScreen();
 });
@@ -49,7 +49,7 @@ test('saves the batch in the chosen state', async () => {
   await typeText('Orders', 'Gyoza');
 
   await selectOption('Next to try');
-  await press('Save');
+  await pressButton('Save');
 
   expect(getListOutline()).toEqual(['Usual, 0', 'Next to try, 1', 'Gyoza', 'Tried, 0']);
 });
@@ -60,7 +60,7 @@ test('an over-long line blocks saving, and its text stays in the box', async () 
   await typeText('Shop name', 'Aoi');
 
   await typeText('Orders', ordersText);
-  await press('Save');
+  await pressButton('Save');
 
   expect(screen.getByText('Line 2 is longer than 120 characters')).toBeOnTheScreen();
   expect(screen.getByLabelText('Orders')).toHaveDisplayValue(ordersText);
@@ -89,13 +89,13 @@ test('a double tap on Save saves once', async () => {
 test('Cancel closes an unchanged form at once', async () => {
   await openAddShop();
 
-  await press('Cancel');
+  await pressButton('Cancel');
 
   expect(screen.getByText('No shops yet')).toBeOnTheScreen();
 });
 
 test.each([
-  ['Cancel', () => press('Cancel')],
+  ['Cancel', () => pressButton('Cancel')],
   ['Android Back', pressAndroidBack],
 ])('%s asks before discarding changes', async (_, leaveForm) => {
   await openAddShop();
@@ -120,8 +120,8 @@ test('Keep editing keeps the typed text', async () => {
   await openAddShop();
   await typeText('Shop name', 'Aoi');
 
-  await press('Cancel');
-  await press('Keep editing');
+  await pressButton('Cancel');
+  await pressButton('Keep editing');
 
   expect(screen.getByLabelText('Shop name')).toHaveDisplayValue('Aoi');
 });
@@ -130,8 +130,8 @@ test('Discard saves nothing', async () => {
   await openAddShop();
   await typeText('Shop name', 'Aoi');
 
-  await press('Cancel');
-  await press('Discard');
+  await pressButton('Cancel');
+  await pressButton('Discard');
 
   expect(screen.getByText('No shops yet')).toBeOnTheScreen();
 });
@@ -139,10 +139,10 @@ test('Discard saves nothing', async () => {
 test('saving an edit from Home opens the shop', async () => {
   await launchApp({ notebook: buildNotebook() });
   await openShopMenu('shop');
-  await press('Edit');
+  await pressButton('Edit');
 
   await typeText('Shop name', 'Renamed');
-  await press('Save');
+  await pressButton('Save');
 
   expect(screen.getByTestId('shop-summary')).toHaveTextContent('Renamed');
 });
@@ -163,7 +163,7 @@ describe('a duplicate name', () => {
   test('can still be saved', async () => {
     const { disk } = await typeDuplicateName();
 
-    await press('Save');
+    await pressButton('Save');
     await waitForSave();
 
     expect(readSavedNotebook(disk).shops).toHaveLength(2);
@@ -173,8 +173,8 @@ describe('a duplicate name', () => {
     const { disk } = await typeDuplicateName();
     await typeText('Orders', 'Hamburg steak');
 
-    await press('Open that shop');
-    await press('Save');
+    await pressButton('Open that shop');
+    await pressButton('Save');
     await waitForSave();
 
     expect(readSavedNotebook(disk).orders).toMatchObject([{ shopId: 'shop', content: 'Hamburg steak' }]);
@@ -184,7 +184,7 @@ describe('a duplicate name', () => {
     await typeDuplicateName();
     await typeText('Memo', 'Cash only');
 
-    await press('Open that shop');
+    await pressButton('Open that shop');
 
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });

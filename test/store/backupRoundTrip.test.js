@@ -24,16 +24,20 @@ const shopArbitrary = fc.record({
 
 /** Ids depend on the index only, so two generated notebooks share some records. `photoPrefix` keeps photos apart. */
 function createNotebookArbitrary(photoPrefix) {
-  const link = (id, { hasPhoto, ...fields }) => ({ id, photoId: hasPhoto ? `${photoPrefix}-${id}` : null, ...fields });
+  const assignIds = (id, { hasPhoto, ...fields }) => ({
+    id,
+    photoId: hasPhoto ? `${photoPrefix}-${id}` : null,
+    ...fields,
+  });
   return fc.tuple(fc.array(shopArbitrary, { maxLength: 4 }), fc.constantFrom(...SORT_MODES)).map(([shops, sortMode]) =>
     buildNotebook({
       sortMode,
       shops: shops.map(({ orders, ...fields }, index) =>
-        buildShop({ ...link(`s${index}`, fields), manualOrder: index }),
+        buildShop({ ...assignIds(`s${index}`, fields), manualOrder: index }),
       ),
       orders: shops.flatMap(({ orders }, index) =>
         orders.map((fields, position) =>
-          buildOrder({ ...link(`s${index}-o${position}`, fields), shopId: `s${index}`, position }),
+          buildOrder({ ...assignIds(`s${index}-o${position}`, fields), shopId: `s${index}`, position }),
         ),
       ),
     }),

@@ -55,7 +55,7 @@ export function getButton(name) {
   return screen.getByRole('button', { name });
 }
 
-export async function press(name) {
+export async function pressButton(name) {
   fireEvent.press(getButton(name));
   await advanceTime(50);
 }
@@ -75,7 +75,7 @@ export async function pressAndroidBack() {
   await advanceTime(50);
 }
 
-export async function search(query) {
+export async function searchText(query) {
   await typeText('Search shops, orders and memos', query);
   await advanceTime(150);
   await advanceTime(50);
@@ -87,7 +87,7 @@ export function matchRow(text) {
 }
 
 export function openRow(text) {
-  return press(matchRow(text));
+  return pressButton(matchRow(text));
 }
 
 export async function openShopMenu(name) {
@@ -121,8 +121,8 @@ export async function dropRow(from, to) {
 }
 
 export async function pickPhoto(buttonName = 'Add photo', sourceName = 'Choose from library') {
-  await press(buttonName);
-  await press(sourceName);
+  await pressButton(buttonName);
+  await pressButton(sourceName);
 }
 
 export function getText(element) {

@@ -31,7 +31,7 @@ function ShopList({ sections: { pinnedIds, unpinnedIds } }) {
     [pinnedIds, unpinnedIds, t],
   );
 
-  function keepRowsInPlace(addedHeight) {
+  function compensateScrollOffset(addedHeight) {
     const offset = scrollOffset.get();
     if (offset > 0) listRef.current.scrollToOffset({ offset: offset + addedHeight, animated: false });
   }
@@ -43,7 +43,7 @@ function ShopList({ sections: { pinnedIds, unpinnedIds } }) {
     contentContainerStyle: contentStyle,
     keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: 'on-drag',
-    ListHeaderComponent: <ShopListHeader sortMode={sortMode} onGrow={keepRowsInPlace} />,
+    ListHeaderComponent: <ShopListHeader sortMode={sortMode} onGrow={compensateScrollOffset} />,
   };
 
   return sortMode === 'manual' ? (

@@ -75,7 +75,7 @@ export default function OrderFormScreen({ navigation, route }) {
           dismissLabel={t('common.cancel')}
           confirmLabel={t('common.delete')}
           onDismiss={() => setIsConfirmingDelete(false)}
-          onConfirm={() => form.leave(deleteAndClose)}
+          onConfirm={() => form.exitForm(deleteAndClose)}
         />
       )}
     </FormLayout>

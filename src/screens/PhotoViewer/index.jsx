@@ -20,11 +20,11 @@ export default function PhotoViewerScreen({ navigation, route }) {
   const { t } = useTranslation();
   const [aspectRatio, setAspectRatio] = useState(1);
   const { zoomGesture, zoomStyle, zoomBy } = useZoom(aspectRatio);
-  const close = () => navigation.goBack();
+  const closeViewer = () => navigation.goBack();
   const tap = Gesture.Tap()
     .withTestId('photo-tap')
     .runOnJS(true)
-    .onEnd((_, isCompleted) => isCompleted && close());
+    .onEnd((_, isCompleted) => isCompleted && closeViewer());
 
   return (
     <View style={styles.screen}>
@@ -59,7 +59,7 @@ export default function PhotoViewerScreen({ navigation, route }) {
         </View>
       </GestureDetector>
       <View style={[styles.close, { top: insets.top + spacing.sm }]}>
-        <IconButton icon="close" background="viewerControl" label={t('photo.closeViewer')} onPress={close} />
+        <IconButton icon="close" background="viewerControl" label={t('photo.closeViewer')} onPress={closeViewer} />
       </View>
     </View>
   );

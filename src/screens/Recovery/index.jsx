@@ -35,14 +35,14 @@ export default function RecoveryScreen() {
   if (!recovery) return null;
   const { errorCode, previousNotebook } = recovery;
 
-  async function retry() {
+  async function retryLoad() {
     setRetryStatus('busy');
     await loadNotebook();
     // On success this screen is already unmounted.
     setRetryStatus('failed');
   }
 
-  function recover(notebook) {
+  function recoverNotebook(notebook) {
     setIsConfirmingNew(false);
     recoverWith(notebook).catch((error) => {
       logError(error);
@@ -60,7 +60,7 @@ export default function RecoveryScreen() {
         message={`${t(`errors.${errorCode}.message`)}\n${t('recovery.untouched')}`}
       >
         <View style={styles.actions}>
-          <Button icon="refresh" label={t('common.retry')} isBusy={retryStatus === 'busy'} onPress={retry} />
+          <Button icon="refresh" label={t('common.retry')} isBusy={retryStatus === 'busy'} onPress={retryLoad} />
           {retryStatus === 'failed' && <Notice title={t('recovery.stillFailing')} />}
           <Card>
             {previousNotebook && (
@@ -68,7 +68,7 @@ export default function RecoveryScreen() {
                 icon="time-outline"
                 label={t('recovery.usePrevious')}
                 hint={t('recovery.previousSummary', { contents: describeNotebook(t, previousNotebook) })}
-                onPress={() => recover(previousNotebook)}
+                onPress={() => recoverNotebook(previousNotebook)}
               />
             )}
             <MenuRow
@@ -100,7 +100,7 @@ export default function RecoveryScreen() {
           dismissLabel={t('common.cancel')}
           confirmLabel={t('recovery.startNewConfirm')}
           onDismiss={() => setIsConfirmingNew(false)}
-          onConfirm={() => recover(createEmptyNotebook())}
+          onConfirm={() => recoverNotebook(createEmptyNotebook())}
         />
       )}
       {writeErrorCode && <ErrorDialog errorCode={writeErrorCode} onDismiss={() => setWriteErrorCode(null)} />}

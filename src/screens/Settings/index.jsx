@@ -9,7 +9,7 @@ import SectionHeader from '../../components/molecules/SectionHeader/SectionHeade
 import { getErrorCode } from '../../domain/errors';
 import { useTranslation } from '../../i18n';
 import { useActions } from '../../store/StoreContext';
-import { announce } from '../../utils/accessibility';
+import { announceMessage } from '../../utils/accessibility';
 import { useServices } from '../../utils/ServicesContext';
 import BackButton from '../shared/BackButton';
 import { useRestore } from '../shared/backup/useRestore';
@@ -36,7 +36,7 @@ export default function SettingsScreen({ navigation }) {
     setIsConfirmingDelete(false);
     try {
       await deleteAllData();
-      announce(t('settings.deleteAllDone'));
+      announceMessage(t('settings.deleteAllDone'));
       navigation.popTo('Home');
     } catch (error) {
       logError(error);

@@ -10,10 +10,10 @@ import ErrorDialog from '../shared/ErrorDialog';
 export function useSaveBackup() {
   const { t } = useTranslation();
   const { saveBackup } = useActions();
-  const { step, run, cancel, dismiss } = useBackupTask();
+  const { step, runTask, cancelTask, dismissStep } = useBackupTask();
 
   function startBackup() {
-    run('saving', async (task) => ({ name: 'shared', ...(await saveBackup(t('backup.save'), task)) }));
+    runTask('saving', async (task) => ({ name: 'shared', ...(await saveBackup(t('backup.save'), task)) }));
   }
 
   function renderDialog() {
@@ -24,7 +24,7 @@ export function useSaveBackup() {
             icon="download-outline"
             title={t('backup.saving')}
             progress={step.progress}
-            onCancel={cancel}
+            onCancel={cancelTask}
           />
         );
       case 'shared':
@@ -34,7 +34,7 @@ export function useSaveBackup() {
             title={t('backup.sharedTitle')}
             message={t('backup.sharedMessage')}
             dismissLabel={t('common.ok')}
-            onDismiss={dismiss}
+            onDismiss={dismissStep}
           >
             <AppText isBold isCentered>
               {step.fileName}
@@ -47,7 +47,7 @@ export function useSaveBackup() {
           </Dialog>
         );
       case 'failed':
-        return <ErrorDialog errorCode={step.errorCode} onDismiss={dismiss} />;
+        return <ErrorDialog errorCode={step.errorCode} onDismiss={dismissStep} />;
       default:
         return null;
     }

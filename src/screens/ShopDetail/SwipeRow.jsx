@@ -38,7 +38,7 @@ export default function SwipeRow({ id, isSwiped, actions, advanceAction, setSwip
     setSwipedId((swipedId) => (swipedId === id ? null : swipedId));
   }
 
-  function close() {
+  function closeRow() {
     offset.set(withTiming(0, SLIDE, (isFinished) => isFinished && scheduleOnRN(markClosed)));
   }
 
@@ -49,7 +49,7 @@ export default function SwipeRow({ id, isSwiped, actions, advanceAction, setSwip
       playSelectionHaptic();
       return;
     }
-    close();
+    closeRow();
     if (!wasOpen && distance >= COMMIT_DISTANCE) advanceAction?.onPress();
   }
 
@@ -78,8 +78,10 @@ export default function SwipeRow({ id, isSwiped, actions, advanceAction, setSwip
       <View collapsable={false}>
         {isSwiped && <AdvanceLabel offset={offset} initialAction={advanceAction} />}
         <Animated.View style={slideStyle}>{children}</Animated.View>
-        {isSwiped && <Pressable aria-hidden style={styles.cover} onPress={close} />}
-        {isSwiped && <SwipeButtons offset={offset} openOffset={openOffset} initialActions={actions} onClose={close} />}
+        {isSwiped && <Pressable aria-hidden style={styles.cover} onPress={closeRow} />}
+        {isSwiped && (
+          <SwipeButtons offset={offset} openOffset={openOffset} initialActions={actions} onClose={closeRow} />
+        )}
       </View>
     </GestureDetector>
   );

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Toast from '../../components/molecules/Toast/Toast';
 import { useTranslation } from '../../i18n';
 import { useActions, useNotebookStore } from '../../store/StoreContext';
-import { announce, joinLabel } from '../../utils/accessibility';
+import { announceMessage, joinLabel } from '../../utils/accessibility';
 import { useServices } from '../../utils/ServicesContext';
 import { useStyles } from './styles';
 
@@ -24,7 +24,7 @@ export default function UndoToast() {
 
   useEffect(() => {
     if (!change) return undefined;
-    announce(joinLabel(describeChange(t, change), t('common.undo')));
+    announceMessage(joinLabel(describeChange(t, change), t('common.undo')));
     let isCurrent = true;
     let timer;
     system.isScreenReaderEnabled().then((isEnabled) => {
@@ -49,7 +49,7 @@ export default function UndoToast() {
           onAction={() => {
             undoLastChange();
             system.playSelectionHaptic();
-            announce(t('changes.undone'));
+            announceMessage(t('changes.undone'));
           }}
         />
       </View>

@@ -52,7 +52,7 @@ export default function ShopFormScreen({ navigation, route }) {
     if (ordersText.trim()) routes.push({ name: 'AddOrders', params: { shopId: duplicateShop.id, ordersText, state } });
     const resetRoutes = () => navigation.dispatch(CommonActions.reset({ routes }));
     // Only the orders carry over, so the discard guard still applies to anything else that was entered.
-    if (isAdding && !reading && !memo && !photo) form.leave(resetRoutes);
+    if (isAdding && !reading && !memo && !photo) form.exitForm(resetRoutes);
     else resetRoutes();
   }
 

@@ -6,20 +6,20 @@ import { restoreBackup, saveBackup } from '../../support/backups';
 import { clearFaults, interruptAfter } from '../../support/testPhone';
 import { createEmptyModel, createModelShop, listModelOrders, moveItem, projectNotebook, removeItem } from './model';
 
-// Each command takes the session and `choose`, which picks an element of an array, or undefined if it is empty.
+// Each command takes the session and `chooseValue`, which picks an element of an array, or undefined if it is empty.
 
 const UNDOABLE = { isUndoable: true };
 
 /** Keeps, removes or replaces the photo of `owner`, as a form does. */
-async function choosePhoto(session, choose, owner) {
-  const choice = choose(['keep', 'remove', 'pick', 'pick']);
+async function choosePhoto(session, chooseValue, owner) {
+  const choice = chooseValue(['keep', 'remove', 'pick', 'pick']);
   if (choice === 'pick') return session.pickPhoto();
   const photo = choice === 'keep' && session.phone.getNotebook().photos.find(({ ownerId }) => ownerId === owner?.id);
   return photo ? { photo, pixels: owner.photo } : { photo: null, pixels: null };
 }
 
-function chooseBatch(choose) {
-  return { contents: choose([['miso'], ['味玉', 'rice']]), state: choose(ORDER_STATES) };
+function chooseBatch(chooseValue) {
+  return { contents: chooseValue([['miso'], ['味玉', 'rice']]), state: chooseValue(ORDER_STATES) };
 }
 
 function listAddedOrders(session, { contents }) {
@@ -27,17 +27,17 @@ function listAddedOrders(session, { contents }) {
   return contents.map((content, index) => ({ id: addedOrders[index].id, content, photo: null }));
 }
 
-function forShop(command) {
-  return (session, choose) => {
-    const shop = choose(session.model.shops);
-    return shop && command({ session, choose, shop, actions: session.phone.actions });
+function createShopCommand(command) {
+  return (session, chooseValue) => {
+    const shop = chooseValue(session.model.shops);
+    return shop && command({ session, chooseValue, shop, actions: session.phone.actions });
   };
 }
 
-function forOrder(command) {
-  return (session, choose) => {
-    const entry = choose(listModelOrders(session.model));
-    return entry && command({ session, choose, ...entry, actions: session.phone.actions });
+function createOrderCommand(command) {
+  return (session, chooseValue) => {
+    const entry = chooseValue(listModelOrders(session.model));
+    return entry && command({ session, chooseValue, ...entry, actions: session.phone.actions });
   };
 }
 
@@ -48,39 +48,39 @@ function moveToState({ shop, state, order }, newState) {
 }
 
 export const EDIT_COMMANDS = {
-  async addShop(session, choose) {
-    const { photo, pixels } = await choosePhoto(session, choose);
-    const batch = chooseBatch(choose);
+  async addShop(session, chooseValue) {
+    const { photo, pixels } = await choosePhoto(session, chooseValue);
+    const batch = chooseBatch(chooseValue);
     const id = session.phone.actions.addShop({ name: 'こはく', reading: null, memo: '', photo, ...batch });
     const shop = createModelShop({ id, name: 'こはく', photo: pixels, [batch.state]: listAddedOrders(session, batch) });
     session.changeModel((model) => model.shops.push(shop));
   },
 
-  updateShop: forShop(async ({ session, choose, shop, actions }) => {
-    const { photo, pixels } = await choosePhoto(session, choose, shop);
-    const name = choose(['Aoi', 'さくら']);
+  updateShop: createShopCommand(async ({ session, chooseValue, shop, actions }) => {
+    const { photo, pixels } = await choosePhoto(session, chooseValue, shop);
+    const name = chooseValue(['Aoi', 'さくら']);
     actions.updateShop(shop.id, { name, reading: null, memo: '', photo });
     session.changeModel(() => Object.assign(shop, { name, photo: pixels }));
   }),
 
-  deleteShop: forShop(({ session, shop, actions }) => {
+  deleteShop: createShopCommand(({ session, shop, actions }) => {
     actions.deleteShop(shop.id);
     session.changeModel((model) => removeItem(model.shops, shop));
   }),
 
-  togglePin: forShop(({ session, shop, actions }) => {
+  togglePin: createShopCommand(({ session, shop, actions }) => {
     actions.setShopPinned(shop.id, !shop.pinned);
     session.changeModel(() => (shop.pinned = !shop.pinned));
   }),
 
-  moveShop: forShop(({ session, choose, shop, actions }) => {
-    const toIndex = choose([0, 1, 2]);
+  moveShop: createShopCommand(({ session, chooseValue, shop, actions }) => {
+    const toIndex = chooseValue([0, 1, 2]);
     actions.moveShop(shop.id, toIndex);
     session.changeModel((model) => moveItem(model.shops, shop, toIndex, (other) => other.pinned === shop.pinned));
   }),
 
   // A view neither ends an Undo nor is reverted by it.
-  viewShop: forShop(({ session, shop, actions }) => {
+  viewShop: createShopCommand(({ session, shop, actions }) => {
     const { undoModel } = session;
     actions.recordShopView(shop.id);
     session.changeModel(() => (shop.isViewed = true));
@@ -88,21 +88,21 @@ export const EDIT_COMMANDS = {
     if (undoModel) findRecord(undoModel.shops, shop.id).isViewed = true;
   }),
 
-  setSortMode(session, choose) {
-    const sortMode = choose(SORT_MODES);
+  setSortMode(session, chooseValue) {
+    const sortMode = chooseValue(SORT_MODES);
     session.phone.actions.setSortMode(sortMode);
     session.changeModel((model) => (model.sortMode = sortMode));
   },
 
-  addOrders: forShop(({ session, choose, shop, actions }) => {
-    const batch = chooseBatch(choose);
+  addOrders: createShopCommand(({ session, chooseValue, shop, actions }) => {
+    const batch = chooseBatch(chooseValue);
     actions.addOrders(shop.id, batch);
     session.changeModel(() => shop[batch.state].push(...listAddedOrders(session, batch)), UNDOABLE);
   }),
 
-  updateOrder: forOrder(async ({ session, choose, actions, ...entry }) => {
-    const { photo, pixels } = await choosePhoto(session, choose, entry.order);
-    const state = choose(ORDER_STATES);
+  updateOrder: createOrderCommand(async ({ session, chooseValue, actions, ...entry }) => {
+    const { photo, pixels } = await choosePhoto(session, chooseValue, entry.order);
+    const state = chooseValue(ORDER_STATES);
     actions.updateOrder(entry.order.id, { content: 'edited', state, memo: '', photo });
     session.changeModel(() => {
       Object.assign(entry.order, { content: 'edited', photo: pixels });
@@ -110,19 +110,19 @@ export const EDIT_COMMANDS = {
     }, UNDOABLE);
   }),
 
-  changeOrderState: forOrder(({ session, choose, actions, ...entry }) => {
-    const state = choose(ORDER_STATES.filter((other) => other !== entry.state));
+  changeOrderState: createOrderCommand(({ session, chooseValue, actions, ...entry }) => {
+    const state = chooseValue(ORDER_STATES.filter((other) => other !== entry.state));
     actions.changeOrderState(entry.order.id, state);
     session.changeModel(() => moveToState(entry, state), UNDOABLE);
   }),
 
-  deleteOrder: forOrder(({ session, shop, state, order, actions }) => {
+  deleteOrder: createOrderCommand(({ session, shop, state, order, actions }) => {
     actions.deleteOrder(order.id);
     session.changeModel(() => removeItem(shop[state], order), UNDOABLE);
   }),
 
-  moveOrder: forOrder(({ session, choose, shop, state, order, actions }) => {
-    const toIndex = choose([0, 1, 2]);
+  moveOrder: createOrderCommand(({ session, chooseValue, shop, state, order, actions }) => {
+    const toIndex = chooseValue([0, 1, 2]);
     actions.moveOrder(order.id, toIndex);
     session.changeModel(() => moveItem(shop[state], order, toIndex));
   }),
@@ -189,15 +189,15 @@ const STEP_NUMBERS = Array.from({ length: 16 }, (_, index) => index);
 
 export const FAULT_COMMANDS = {
   /** Every file operation fails from a later step on, until a restart or a repair. */
-  interruptLater: ({ disk }, choose) => interruptAfter(disk, choose(STEP_NUMBERS)),
+  interruptLater: ({ disk }, chooseValue) => interruptAfter(disk, chooseValue(STEP_NUMBERS)),
 
-  failOneOperation({ disk }, choose) {
-    let remainingCount = choose(STEP_NUMBERS);
+  failOneOperation({ disk }, chooseValue) {
+    let remainingCount = chooseValue(STEP_NUMBERS);
     disk.onOperation = (operation) => {
       if (operation !== 'read' && (remainingCount -= 1) === -1) throw new Error(`Injected ${operation} failure`);
     };
   },
 
-  fillDisk: ({ disk }, choose) => disk.limitFreeSpace(choose([0, 1000, 3000, 7000])),
+  fillDisk: ({ disk }, chooseValue) => disk.limitFreeSpace(chooseValue([0, 1000, 3000, 7000])),
   repairDisk: ({ disk }) => clearFaults(disk),
 };

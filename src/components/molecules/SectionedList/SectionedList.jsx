@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo } from 'react';
 import SectionHeader from '../SectionHeader/SectionHeader';
-import AnimatedCell, { IsListSettledContext, useListSettling } from './AnimatedCell';
+import AnimatedCell, { IsListIdleContext, useListIdleState } from './AnimatedCell';
 
 // Rows change position here, and the list would otherwise scroll to follow them.
 const MAINTAIN_POSITION = { disabled: true };
@@ -30,14 +30,14 @@ function getItemType(item) {
  * @param {boolean} isAnimated Whether rows slide to their new position.
  */
 export default function SectionedList({ sections, renderRow, isAnimated, onLoad, onScroll, ...listProps }) {
-  const { isSettled, markUnsettled } = useListSettling();
+  const { isIdle, markActive } = useListIdleState();
   const items = useMemo(() => flattenSections(sections), [sections]);
   const renderItem = useCallback(
     ({ item }) => (item.header ? <SectionHeader {...item.header} /> : renderRow(item)),
     [renderRow],
   );
   return (
-    <IsListSettledContext value={isSettled}>
+    <IsListIdleContext value={isIdle}>
       <FlashList
         data={items}
         renderItem={renderItem}
@@ -46,15 +46,15 @@ export default function SectionedList({ sections, renderRow, isAnimated, onLoad,
         maintainVisibleContentPosition={MAINTAIN_POSITION}
         CellRendererComponent={isAnimated ? AnimatedCell : undefined}
         onLoad={() => {
-          markUnsettled();
+          markActive();
           onLoad?.();
         }}
         onScroll={(event) => {
-          markUnsettled();
+          markActive();
           onScroll?.(event);
         }}
         {...listProps}
       />
-    </IsListSettledContext>
+    </IsListIdleContext>
   );
 }

@@ -4,7 +4,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useTranslation } from '../../../i18n';
-import { announce } from '../../../utils/accessibility';
+import { announceMessage } from '../../../utils/accessibility';
 import { useServices } from '../../../utils/ServicesContext';
 import { flattenSections } from '../SectionedList/SectionedList';
 import SectionHeader from '../SectionHeader/SectionHeader';
@@ -40,7 +40,7 @@ export default function SortableList({ sections, renderRow, onMove, ...listProps
     const toIndex = clamp(sectionIndex + offset, 0, sectionSize - 1);
     if (toIndex === sectionIndex) return;
     onMove(id, toIndex);
-    announce(t('reorder.moved', { position: toIndex + 1, total: sectionSize }));
+    announceMessage(t('reorder.moved', { position: toIndex + 1, total: sectionSize }));
   }
 
   function getMoveActions(item) {

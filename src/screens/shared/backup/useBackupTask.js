@@ -10,11 +10,11 @@ export function useBackupTask() {
   const { logError, system } = useServices();
   const [step, setStep] = useState(null);
   const controllerRef = useRef(null);
-  const cancel = () => controllerRef.current?.abort();
-  useEffect(() => cancel, []);
+  const cancelTask = () => controllerRef.current?.abort();
+  useEffect(() => cancelTask, []);
 
   /** Shows the step `name` with progress while `action(task)` runs, and then the step that it resolves to. */
-  async function run(name, action) {
+  async function runTask(name, action) {
     if (controllerRef.current) return;
     const controller = new AbortController();
     controllerRef.current = controller;
@@ -33,5 +33,5 @@ export function useBackupTask() {
     }
   }
 
-  return { step, run, cancel, dismiss: () => setStep(null) };
+  return { step, runTask, cancelTask, dismissStep: () => setStep(null) };
 }

@@ -13,10 +13,10 @@ const ICON = 'refresh-outline';
 export function useRestore() {
   const { t, formatDateTime } = useTranslation();
   const { openBackup, restoreBackup, closeBackup } = useActions();
-  const { step, run, cancel, dismiss } = useBackupTask();
+  const { step, runTask, cancelTask, dismissStep } = useBackupTask();
 
   function startRestore() {
-    run('opening', async (task) => {
+    runTask('opening', async (task) => {
       const backup = await openBackup(task);
       if (!backup) return null;
       const hasChanges = Object.values(backup.counts).some((count) => count > 0);
@@ -25,7 +25,7 @@ export function useRestore() {
   }
 
   function confirmRestore() {
-    run('restoring', async (task) => {
+    runTask('restoring', async (task) => {
       await restoreBackup(step.backup, task);
       return { name: 'restored', backup: step.backup };
     });
@@ -33,7 +33,7 @@ export function useRestore() {
 
   function closePreview() {
     closeBackup();
-    dismiss();
+    dismissStep();
   }
 
   function renderDialog() {
@@ -42,7 +42,7 @@ export function useRestore() {
       case 'opening':
       case 'restoring':
         return (
-          <ProgressDialog icon={ICON} title={t(`backup.${step.name}`)} progress={step.progress} onCancel={cancel} />
+          <ProgressDialog icon={ICON} title={t(`backup.${step.name}`)} progress={step.progress} onCancel={cancelTask} />
         );
       case 'preview':
         return (
@@ -78,13 +78,13 @@ export function useRestore() {
             tone="success"
             title={t('backup.restoredTitle')}
             dismissLabel={t('common.done')}
-            onDismiss={dismiss}
+            onDismiss={dismissStep}
           >
             <RestoreSummary counts={step.backup.counts} />
           </Dialog>
         );
       case 'failed':
-        return <ErrorDialog errorCode={step.errorCode} note={t('backup.unchanged')} onDismiss={dismiss} />;
+        return <ErrorDialog errorCode={step.errorCode} note={t('backup.unchanged')} onDismiss={dismissStep} />;
       default:
         return null;
     }

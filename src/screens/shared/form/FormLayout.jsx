@@ -58,7 +58,7 @@ export default function FormLayout({ form, title, isBusy, secondaryButton, child
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <BottomBar onLayout={(event) => setBarHeight(event.nativeEvent.layout.height)}>
           {secondaryButton}
-          <Button label={t('common.save')} isBusy={isBusy} onPress={form.submit} />
+          <Button label={t('common.save')} isBusy={isBusy} onPress={form.submitForm} />
         </BottomBar>
       </KeyboardStickyView>
       {form.isConfirmingDiscard && (

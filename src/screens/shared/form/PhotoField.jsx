@@ -83,7 +83,7 @@ function PhotoErrorDialog({ errorCode, onDismiss }) {
 }
 
 /** Takes the result of usePhotoField. */
-export default function PhotoField({ photo, isBusy, errorCode, pickFrom, remove, dismissError }) {
+export default function PhotoField({ photo, isBusy, errorCode, startPick, removePhoto, dismissError }) {
   const { t } = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openMenu = () => setIsMenuOpen(true);
@@ -91,14 +91,14 @@ export default function PhotoField({ photo, isBusy, errorCode, pickFrom, remove,
   return (
     <Card>
       {isBusy && <BusyRow />}
-      {!isBusy && photo && <PhotoRow photoId={photo.id} onReplace={openMenu} onRemove={remove} />}
+      {!isBusy && photo && <PhotoRow photoId={photo.id} onReplace={openMenu} onRemove={removePhoto} />}
       {!isBusy && !photo && <MenuRow icon="camera-outline" label={t('photo.add')} onPress={openMenu} />}
       {isMenuOpen && (
         <ActionSheet
           title={t('photo.title')}
           actions={[
-            { name: 'camera', icon: 'camera-outline', label: t('photo.camera'), onPress: () => pickFrom('camera') },
-            { name: 'library', icon: 'images-outline', label: t('photo.library'), onPress: () => pickFrom('library') },
+            { name: 'camera', icon: 'camera-outline', label: t('photo.camera'), onPress: () => startPick('camera') },
+            { name: 'library', icon: 'images-outline', label: t('photo.library'), onPress: () => startPick('library') },
           ]}
           onDismiss={() => setIsMenuOpen(false)}
         />

@@ -38,17 +38,17 @@ export function useNotebookForm({ getSavedValues, unsavedValues, validate, onSav
   });
   const values = useWatch({ control });
 
-  const isLeavingRef = useRef(false);
+  const isExitingRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(!isEqual(values, initial.savedValues), ({ data: { action } }) => {
-    if (isLeavingRef.current) navigation.dispatch(action);
+    if (isExitingRef.current) navigation.dispatch(action);
     else setBlockedAction(action);
   });
 
   /** Runs `navigateAway` without asking about unsaved changes. Only the first call has an effect. */
-  function leave(navigateAway) {
-    if (isLeavingRef.current) return;
-    isLeavingRef.current = true;
+  function exitForm(navigateAway) {
+    if (isExitingRef.current) return;
+    isExitingRef.current = true;
     navigateAway();
   }
 
@@ -58,10 +58,10 @@ export function useNotebookForm({ getSavedValues, unsavedValues, validate, onSav
     ...initial,
     getValues,
     setFocus,
-    leave,
-    submit: () => handleSubmit((cleanValues) => leave(() => onSave(cleanValues)))(),
+    exitForm,
+    submitForm: () => handleSubmit((cleanValues) => exitForm(() => onSave(cleanValues)))(),
     isConfirmingDiscard: blockedAction !== null,
-    confirmDiscard: () => leave(() => navigation.dispatch(blockedAction)),
+    confirmDiscard: () => exitForm(() => navigation.dispatch(blockedAction)),
     cancelDiscard: () => setBlockedAction(null),
   };
 }

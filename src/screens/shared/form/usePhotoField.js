@@ -45,11 +45,11 @@ export function usePhotoField({ control, getValues, draft }) {
     photo,
     isBusy,
     errorCode,
-    pickFrom(source) {
+    startPick(source) {
       setIsBusy(true);
       receivePhoto(pickPhoto(source, { routeName: route.name, params: route.params, values: getValues() }));
     },
-    remove: () => onChange(null),
+    removePhoto: () => onChange(null),
     dismissError: () => setErrorCode(null),
   };
 }
