@@ -34,12 +34,14 @@ module.exports = {
   locales: { en: { ios: USAGE_DESCRIPTIONS.en }, ja: { ios: USAGE_DESCRIPTIONS.ja } },
   ios: {
     bundleIdentifier: applicationId,
+    buildNumber: '1',
     supportsTablet: true,
     icon: { light: './src/assets/icon.png', dark: './src/assets/icon-dark.png' },
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: applicationId,
+    versionCode: 1,
     allowBackup: false,
     blockedPermissions: isDevelopment ? [] : RELEASE_BLOCKED_PERMISSIONS,
     adaptiveIcon: {

@@ -100,6 +100,13 @@ export const STATES = {
   settings: ['sample', openSettings],
   'settings-large': ['generated', openSettings],
   'delete-all': ['sample', openSettings, pressButton('settings.deleteAll'), pressButton('common.delete')],
+  'delete-all-failed': [
+    'delete-failure',
+    openSettings,
+    pressButton('settings.deleteAll'),
+    ({ page, getString }) => page.getByRole('textbox').fill(getString('settings.deleteAllWord')),
+    pressButton('common.delete'),
+  ],
   'backup-progress': ['slow-storage', openSettings, pressButton('backup.save')],
   'backup-shared': ['sample', saveBackup],
   'restore-preview': ['sample', restoreOwnBackupInto('empty')],

@@ -19,7 +19,7 @@ function createTranslator(locale) {
     formatDateTime: (timestamp) =>
       new Date(timestamp).toLocaleString(locale, {
         year: 'numeric',
-        month: 'long',
+        month: 'short',
         day: 'numeric',
         hour: 'numeric',
         minute: '2-digit',

@@ -36,6 +36,7 @@ export default {
   search: {
     label: 'お店、注文、メモを検索',
     placeholder: 'お店・注文・メモを検索',
+    shortPlaceholder: '検索',
     clear: '検索をクリア',
     shops: 'お店',
     orders: '注文',
@@ -191,10 +192,10 @@ export default {
     startNewConfirm: '始める',
   },
   saveFailure: {
-    title: '変更が未保存です',
-    retryFailedTitle: 'まだ保存できません',
-    noSpace: '空き容量が足りません。閉じる前に容量を空けて再試行してください。',
-    other: '書き込みに失敗しました。閉じる前に再試行してください。',
+    title: '変更が未保存',
+    retryFailedTitle: 'まだ未保存です',
+    noSpace: '空き容量が足りません。',
+    other: '書き込みに失敗しました。',
   },
   errors: {
     unexpected: { title: '問題が発生しました', message: 'ノートは無事です。\nもう一度お試しください。' },

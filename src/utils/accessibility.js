@@ -1,5 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+
+const LARGE_FONT_SCALE = 1.3;
+
+export function useIsLargeText() {
+  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+}
 
 export function announceMessage(message) {
   AccessibilityInfo.announceForAccessibility(message);

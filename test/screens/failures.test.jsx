@@ -127,7 +127,7 @@ describe('a failed save', () => {
   test('is shown, beside what was typed', async () => {
     await failSave();
 
-    expect(screen.getByText('Your changes aren’t saved yet')).toBeOnTheScreen();
+    expect(screen.getByText('Changes not saved')).toBeOnTheScreen();
     expect(getListOutline()).toContain('Karaage');
   });
 
@@ -146,7 +146,7 @@ describe('a failed save', () => {
 
     await pressButton('Retry');
 
-    expect(screen.getByText('Still couldn’t save your changes')).toBeOnTheScreen();
+    expect(screen.getByText('Still not saved')).toBeOnTheScreen();
   });
 });
 

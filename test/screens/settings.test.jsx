@@ -117,7 +117,7 @@ describe('restore', () => {
 
     await pickBackup(await openSettings(createDisk()), backupBytes);
 
-    expect(screen.getByText(/^Saved June [12], 2026/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Saved Jun [12], 2026/)).toBeOnTheScreen();
     expect(screen.getByLabelText('New orders, 2')).toBeOnTheScreen();
   });
 

@@ -7,6 +7,7 @@ import Touchable from '../../components/atoms/Touchable/Touchable';
 import { useTranslation } from '../../i18n';
 import { warmSearchCache } from '../../store/searchCache';
 import { useGetState } from '../../store/StoreContext';
+import { useIsLargeText } from '../../utils/accessibility';
 import { useTheme } from '../../utils/theme';
 import { useBackButton } from '../../utils/useBackButton';
 import { useStyles } from './styles';
@@ -20,6 +21,7 @@ export default function SearchField({ onQueryChange }) {
   const { colors, isDark } = useTheme();
   const getState = useGetState();
   const isScreenFocused = useIsFocused();
+  const isLargeText = useIsLargeText();
   const inputRef = useRef(null);
   const [hasText, setHasText] = useState(false);
   const publishQuery = useMemo(() => debounce(onQueryChange, DEBOUNCE_MS), [onQueryChange]);
@@ -46,7 +48,7 @@ export default function SearchField({ onQueryChange }) {
         ref={inputRef}
         role="searchbox"
         aria-label={t('search.label')}
-        placeholder={t('search.placeholder')}
+        placeholder={t(isLargeText ? 'search.shortPlaceholder' : 'search.placeholder')}
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         autoCapitalize="none"

@@ -7,36 +7,40 @@ import { useStyles } from './styles';
 
 const BYTES_PER_TENTH_MEGABYTE = 100_000;
 
-export default function StorageSummary() {
+function Figure({ name, value }) {
   const styles = useStyles();
   const { t, formatNumber } = useTranslation();
+  const label = t(`settings.${name}`);
+  return (
+    <View accessible aria-label={`${label}: ${formatNumber(value)}`} style={styles.figure}>
+      <AppText variant="title" isBold>
+        {formatNumber(value)}
+      </AppText>
+      <AppText variant="footnote" color="textSecondary">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+/** Four figures in one row, or in two rows of two where they do not fit. */
+export default function StorageSummary() {
+  const styles = useStyles();
   const { measureStorage } = useActions();
   const { shops, orders, photos } = useNotebookStore((state) => state.notebook);
-  const figures = {
-    shops: shops.length,
-    orders: orders.length,
-    photos: photos.length,
-    // Rounded up, so that a small notebook does not read as 0.
-    megabytes: Math.ceil(measureStorage() / BYTES_PER_TENTH_MEGABYTE) / 10,
-  };
+  // Rounded up, so that a small notebook does not read as 0.
+  const megabytes = Math.ceil(measureStorage() / BYTES_PER_TENTH_MEGABYTE) / 10;
 
   return (
     <Card style={styles.figures}>
-      {Object.entries(figures).map(([name, value]) => (
-        <View
-          key={name}
-          accessible
-          aria-label={`${t(`settings.${name}`)}: ${formatNumber(value)}`}
-          style={styles.figure}
-        >
-          <AppText variant="title" isBold>
-            {formatNumber(value)}
-          </AppText>
-          <AppText variant="footnote" color="textSecondary">
-            {t(`settings.${name}`)}
-          </AppText>
-        </View>
-      ))}
+      <View style={styles.figurePair}>
+        <Figure name="shops" value={shops.length} />
+        <Figure name="orders" value={orders.length} />
+      </View>
+      <View style={styles.figurePair}>
+        <Figure name="photos" value={photos.length} />
+        <Figure name="megabytes" value={megabytes} />
+      </View>
     </Card>
   );
 }

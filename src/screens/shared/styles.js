@@ -1,7 +1,7 @@
 import { column, createStyles, spacing } from '../../utils/theme';
 
 export const useStyles = createStyles(() => ({
-  // With large text the notice scrolls, so that the orders stay visible.
-  saveFailure: { flexGrow: 0, flexShrink: 0, maxHeight: '32%' },
+  // At the largest text sizes the notice scrolls instead of filling the screen.
+  saveFailure: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
   saveFailureContent: { ...column, paddingTop: spacing.md },
 }));

@@ -10,8 +10,7 @@ export const useStyles = createStyles(() => ({
     borderWidth: 1,
     borderRadius: radius.md,
   },
-  // The action sits beside the text if it fits, and otherwise fills its own line.
-  summary: { flexGrow: 100, flexShrink: 1, flexBasis: 190, flexDirection: 'row', gap: spacing.sm },
+  summary: { flexGrow: 100, flexShrink: 1, flexDirection: 'row', gap: spacing.sm },
   action: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.md },
   text: { flex: 1, gap: 2 },
 }));

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../../../components/atoms/Button/Button';
@@ -8,13 +8,12 @@ import BottomBar from '../../../components/molecules/BottomBar/BottomBar';
 import Dialog from '../../../components/molecules/Dialog/Dialog';
 import Header from '../../../components/molecules/Header/Header';
 import { useTranslation } from '../../../i18n';
+import { useIsLargeText } from '../../../utils/accessibility';
 import { IS_FORM_BELOW_STATUS_BAR } from '../../../utils/presentation';
 import { useStyles } from './styles';
 
 // Room for the hint or error under the focused input.
 const FIELD_FOOTER_HEIGHT = 44;
-// From this text size on, the title needs the whole bar and is no longer centred.
-const LARGE_FONT_SCALE = 1.3;
 
 /**
  * A modal form with Cancel, scrolling fields, and a Save bar that stays above the keyboard.
@@ -28,7 +27,7 @@ export default function FormLayout({ form, title, isBusy, secondaryButton, child
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const [barHeight, setBarHeight] = useState(0);
 
   return (
@@ -46,7 +45,7 @@ export default function FormLayout({ form, title, isBusy, secondaryButton, child
             onPress={() => navigation.goBack()}
           />
         }
-        trailing={fontScale < LARGE_FONT_SCALE && <View style={styles.titleSpacer} />}
+        trailing={!isLargeText && <View style={styles.titleSpacer} />}
       />
       <KeyboardAwareScrollView
         bottomOffset={barHeight - insets.bottom + FIELD_FOOTER_HEIGHT}

@@ -3,7 +3,7 @@ import { column, createStyles, spacing } from '../../../utils/theme';
 const CANCEL_WIDTH = 84;
 
 export const useStyles = createStyles(() => ({
-  // Equal widths on both sides centre the title.
+  // Equal widths on both sides centre the title. Large text leaves no room for the spacer.
   cancel: { minWidth: CANCEL_WIDTH, justifyContent: 'flex-start', paddingHorizontal: spacing.xs },
   titleSpacer: { width: CANCEL_WIDTH },
   scroll: { flex: 1 },
