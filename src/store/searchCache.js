@@ -1,17 +1,21 @@
 import { memoizeByIdentity } from '../domain/records';
-import { cacheSearchText } from '../domain/search';
+import { getSearchTextCache } from '../domain/search';
 import { createTimeSlicer } from './timeSlicer';
 
-const cacheRecords = memoizeByIdentity(async (records) => {
+async function fillCache(getText, records) {
   const slicer = createTimeSlicer();
   for (const record of records) {
-    cacheSearchText(record);
+    getText(record);
     if (slicer.isExpired()) await slicer.yieldToEventLoop();
   }
-});
+}
 
-/** Normalizes every record's text in time slices, so that typing stays responsive. Concurrent calls share the work. */
-export async function warmSearchCache({ shops, orders }) {
-  await cacheRecords(shops);
-  await cacheRecords(orders);
+// One fill for each cache and array, which concurrent callers share.
+const getCacheFiller = memoizeByIdentity((getText) => memoizeByIdentity((records) => fillCache(getText, records)));
+
+/** Normalizes the text that a search for `query` needs, in time slices, so that typing stays responsive. */
+export async function warmSearchCache({ shops, orders }, query = '') {
+  const fillRecords = getCacheFiller(getSearchTextCache(query));
+  await fillRecords(shops);
+  await fillRecords(orders);
 }

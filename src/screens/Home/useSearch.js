@@ -11,7 +11,7 @@ export function useSearch(query) {
 
   useEffect(() => {
     let isCurrent = true;
-    warmSearchCache({ shops, orders }).then(() => {
+    warmSearchCache({ shops, orders }, query).then(() => {
       if (isCurrent) setResults({ query, ...searchNotebook({ shops, orders }, query) });
     });
     return () => {
