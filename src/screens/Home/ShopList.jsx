@@ -52,6 +52,7 @@ function ShopList({ sections: { pinnedIds, unpinnedIds } }) {
     <SectionedList
       {...listProps}
       isAnimated
+      layoutKey={sortMode}
       onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
     />
   );

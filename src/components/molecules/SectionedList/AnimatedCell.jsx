@@ -9,20 +9,24 @@ const TRANSITION = LinearTransition.duration(220);
 export const IsListIdleContext = createContext(false);
 
 /**
- * FlashList also moves cells when it measures and recycles them, which must not animate. The list calls
- * `markActive` on load and on scroll; it counts as idle after IDLE_DELAY_MS without a call.
+ * FlashList also moves cells when it measures and recycles them, which must not animate. The list counts as idle
+ * IDLE_DELAY_MS after it mounts, after `layoutKey` changes, and after the last call of `markActive`.
  */
-export function useListIdleState() {
-  const [isIdle, setIsIdle] = useState(false);
-  const scheduleIdle = useMemo(() => debounce(() => setIsIdle(true), IDLE_DELAY_MS), []);
-  useEffect(() => scheduleIdle.cancel, [scheduleIdle]);
+export function useListIdleState(layoutKey) {
+  const [idleLayoutKey, setIdleLayoutKey] = useState(null);
+  const scheduleIdle = useMemo(() => debounce(() => setIdleLayoutKey(layoutKey), IDLE_DELAY_MS), [layoutKey]);
+
+  useEffect(() => {
+    scheduleIdle();
+    return scheduleIdle.cancel;
+  }, [scheduleIdle]);
 
   function markActive() {
-    setIsIdle(false);
+    setIdleLayoutKey(null);
     scheduleIdle();
   }
 
-  return { isIdle, markActive };
+  return { isIdle: idleLayoutKey === layoutKey, markActive };
 }
 
 /** A FlashList cell that slides to its new position when a row changes section. */

@@ -28,9 +28,18 @@ function getItemType(item) {
  * @param {{ key: string, header: object, rows: (string | { id: string })[] }[]} sections A row is an id or a record.
  * @param renderRow Takes a row.
  * @param {boolean} isAnimated Whether rows slide to their new position.
+ * @param {string} layoutKey Changes when all rows are rearranged at once, which is not animated.
  */
-export default function SectionedList({ sections, renderRow, isAnimated, onLoad, onScroll, ...listProps }) {
-  const { isIdle, markActive } = useListIdleState();
+export default function SectionedList({
+  sections,
+  renderRow,
+  isAnimated,
+  layoutKey = '',
+  onLoad,
+  onScroll,
+  ...listProps
+}) {
+  const { isIdle, markActive } = useListIdleState(layoutKey);
   const items = useMemo(() => flattenSections(sections), [sections]);
   const renderItem = useCallback(
     ({ item }) => (item.header ? <SectionHeader {...item.header} /> : renderRow(item)),
