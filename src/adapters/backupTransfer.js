@@ -20,7 +20,7 @@ export function createBackupTransfer({ File, Directory, Paths }, sharing, platfo
     try {
       clearIncoming();
       createDirectory(getIncomingDirectory());
-      // iOS hands over a temporary copy. Android hands over the user's own file, as a content:// uri.
+      // iOS returns a temporary copy. Android returns the user's own file, as a content:// uri.
       await (platform === 'ios' ? pickedFile.move(destination) : pickedFile.copy(destination));
       return destination.uri;
     } catch (error) {

@@ -12,10 +12,13 @@ export function createDirectory(directory) {
   directory.create({ idempotent: true, intermediates: true });
 }
 
-/** The native modules have no out-of-space error code, so the free space (null if unknown) selects the code. */
-export function createWriteError(Paths, cause, requiredBytes = 0) {
+/** The native modules have no out-of-space error code, so the free space (null if unknown) explains a failure. */
+export function isDiskFull(availableBytes, requiredBytes = 0) {
+  return availableBytes !== null && availableBytes < requiredBytes + LOW_SPACE_BYTES;
+}
+
+export function createWriteError(Paths, cause, requiredBytes) {
   const availableBytes = Paths.availableDiskSpace;
-  const isDiskFull = availableBytes !== null && availableBytes < requiredBytes + LOW_SPACE_BYTES;
   const message = `Write failed with ${availableBytes} bytes available: ${cause.message}`;
-  return new AppError(isDiskFull ? 'noSpace' : 'writeFailed', message, cause);
+  return new AppError(isDiskFull(availableBytes, requiredBytes) ? 'noSpace' : 'writeFailed', message, cause);
 }

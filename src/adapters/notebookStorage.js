@@ -22,6 +22,11 @@ export function createNotebookStorage({ File, Directory, Paths }) {
     return parseNotebook(await getFile(name).text());
   }
 
+  /** Resolves to the previous copy, or to null if there is none. Rejects if it is invalid. */
+  async function loadPrevious() {
+    return getFile(PREVIOUS).exists ? readNotebook(PREVIOUS) : null;
+  }
+
   /** Completes a save that was interrupted after its write. Returns null if the write itself was interrupted. */
   async function resumeSave() {
     try {
@@ -65,7 +70,7 @@ export function createNotebookStorage({ File, Directory, Paths }) {
       try {
         if (getFile(CURRENT).exists) return await readNotebook(CURRENT);
         const resumedNotebook = getFile(TEMPORARY).exists ? await resumeSave() : null;
-        return resumedNotebook ?? (getFile(PREVIOUS).exists ? await readNotebook(PREVIOUS) : null);
+        return resumedNotebook ?? (await loadPrevious());
       } catch (error) {
         if (error instanceof AppError) throw error;
         throw new AppError('notebookUnreadable', `Cannot read the notebook: ${error.message}`, error);
@@ -78,10 +83,7 @@ export function createNotebookStorage({ File, Directory, Paths }) {
       });
     },
 
-    /** Resolves to the previous copy, or to null if there is none. Rejects if it is invalid. */
-    async loadPrevious() {
-      return getFile(PREVIOUS).exists ? readNotebook(PREVIOUS) : null;
-    },
+    loadPrevious,
 
     /** Like save, but keeps the file that failed to load in DAMAGED_DIRECTORY, under `copyId`. */
     async replaceDamaged(notebook, copyId) {

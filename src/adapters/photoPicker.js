@@ -1,5 +1,5 @@
 import { AppError } from '../domain/errors';
-import { createWriteError } from './files';
+import { isDiskFull } from './files';
 
 // Compression happens once, in photoProcessor.
 const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1, exif: false };
@@ -29,8 +29,8 @@ export function createPhotoPicker(imagePicker, { Paths }) {
   };
 
   function convertNativeError(error) {
-    const isDiskFull = createWriteError(Paths, error).code === 'noSpace';
-    const code = ERROR_CODES_BY_NATIVE_CODE[error.code] ?? (isDiskFull ? 'noSpace' : 'imageUnreadable');
+    const defaultCode = isDiskFull(Paths.availableDiskSpace) ? 'noSpace' : 'imageUnreadable';
+    const code = ERROR_CODES_BY_NATIVE_CODE[error.code] ?? defaultCode;
     return new AppError(code, `Image picker failed with ${error.code}: ${error.message}`, error);
   }
 

@@ -16,6 +16,7 @@ export function isTimestamp(value) {
 
 function isText(value, minLength, maxLength) {
   if (typeof value !== 'string' || value.length < minLength) return false;
+  // The first comparison saves a function call on almost every field.
   return value.length <= maxLength || isWithinLength(value, maxLength);
 }
 

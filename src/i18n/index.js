@@ -13,7 +13,6 @@ function createTranslator(locale) {
   i18n.interpolate = (_, message, values) => message.replace(/%\{(\w+)\}/g, (__, name) => formatValue(values[name]));
 
   return {
-    locale,
     t: (key, values) => i18n.t(key, values),
     formatNumber: formatValue,
     formatDateTime: (timestamp) =>

@@ -9,6 +9,7 @@ import { AppError } from '../domain/errors';
 import { mergeNotebooks } from '../domain/merge';
 import { createEmptyNotebook } from '../domain/notebook';
 import { listPhotoPaths } from '../domain/photos';
+import { deletePhotoFiles } from './deletePhotoFiles';
 import { tryOrLog } from './tryOrLog';
 import { createTimeSlicer } from './timeSlicer';
 
@@ -77,7 +78,7 @@ export function createBackupActions(store, saveQueue, services) {
       });
       await saveQueue.replaceNotebook(notebook, createId());
     } catch (error) {
-      for (const path of createdPaths) await tryOrLog(() => photoStorage.deleteFile(path), logError);
+      deletePhotoFiles(services, createdPaths);
       await tryOrLog(photoStorage.clearCache, logError);
       throw error;
     }

@@ -63,7 +63,7 @@ export function createEditActions(store, saveQueue, { createId, getTimestamp }) 
       if (undo) commitChange(revertOrders(getNotebook(), undo.previousNotebook));
     },
 
-    /** The save that this schedules deletes the files that Undo was holding. */
+    /** The save that this schedules deletes the files that only Undo referenced. */
     expireUndo() {
       if (store.getState().undo) commitChange(getNotebook());
     },

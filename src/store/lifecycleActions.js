@@ -2,6 +2,7 @@ import { AppError, getErrorCode } from '../domain/errors';
 import { createEmptyNotebook } from '../domain/notebook';
 import { listPhotoPaths } from '../domain/photos';
 import { findRecord } from '../domain/records';
+import { deletePhotoFiles } from './deletePhotoFiles';
 import { tryOrLog } from './tryOrLog';
 
 function hasDraftTarget({ shops, orders }, { params: { shopId, orderId } }) {
@@ -23,9 +24,8 @@ export function createLifecycleActions(store, saveQueue, services) {
     const { notebook, draft } = store.getState();
     const photos = draft?.values.photo ? [...notebook.photos, draft.values.photo] : notebook.photos;
     const knownPaths = new Set([...listPhotoPaths(photos), ...notebook.pendingFileDeletions]);
-    for (const path of photoStorage.listPaths()) {
-      if (!knownPaths.has(path)) tryOrLog(() => photoStorage.deleteFile(path), logError);
-    }
+    const unreferencedPaths = photoStorage.listPaths().filter((path) => !knownPaths.has(path));
+    deletePhotoFiles(services, unreferencedPaths);
   }
 
   return {

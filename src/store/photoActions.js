@@ -1,5 +1,6 @@
 import { getPhotoUris } from '../domain/photos';
 import { findRecord } from '../domain/records';
+import { deletePhotoFiles } from './deletePhotoFiles';
 import { tryOrLog } from './tryOrLog';
 
 /** A picked photo has its files at once, but no record until its form is saved. */
@@ -10,9 +11,8 @@ export function createPhotoActions(store, saveQueue, services) {
   function discardUnsavedPhoto(photoId) {
     const { photos, pendingFileDeletions } = store.getState().notebook;
     if (!photoId || findRecord(photos, photoId)) return;
-    for (const path of Object.values(getPhotoUris(photoId))) {
-      if (!pendingFileDeletions.includes(path)) tryOrLog(() => photoStorage.deleteFile(path), logError);
-    }
+    const unqueuedPaths = Object.values(getPhotoUris(photoId)).filter((path) => !pendingFileDeletions.includes(path));
+    deletePhotoFiles(services, unqueuedPaths);
   }
 
   async function importImage(sourceUri) {

@@ -1,11 +1,13 @@
 import { getErrorCode } from '../domain/errors';
 import { dequeueFileDeletions, listPhotoPaths } from '../domain/photos';
+import { deletePhotoFiles } from './deletePhotoFiles';
 
 // Serializing a large notebook occupies the JavaScript thread, so it waits until the screen has responded.
 const SAVE_DELAY_MS = 300;
 
 /** Writes the store's notebook to storage, one write at a time, and then deletes the files that it has queued. */
-export function createSaveQueue(store, { notebookStorage, photoStorage, logError }) {
+export function createSaveQueue(store, services) {
+  const { notebookStorage, logError } = services;
   let savedNotebook = null;
   let lastTask = Promise.resolve();
   // A failed deletion stays queued in the document, and is retried at the next launch.
@@ -18,17 +20,6 @@ export function createSaveQueue(store, { notebookStorage, photoStorage, logError
     return result;
   }
 
-  function tryDeleteFile(path) {
-    try {
-      photoStorage.deleteFile(path);
-      return true;
-    } catch (error) {
-      logError(error);
-      failedPaths.add(path);
-      return false;
-    }
-  }
-
   /** Deletes a queued file only if the saved document, the current one and Undo all no longer reference it. */
   function deleteQueuedFiles() {
     const { notebook, undo } = store.getState();
@@ -36,7 +27,9 @@ export function createSaveQueue(store, { notebookStorage, photoStorage, logError
     if (queuedPaths.length === 0) return;
 
     const referencedPaths = new Set(listPhotoPaths([...notebook.photos, ...(undo?.previousNotebook.photos ?? [])]));
-    const deletedPaths = queuedPaths.filter((path) => !referencedPaths.has(path)).filter(tryDeleteFile);
+    const unreferencedPaths = queuedPaths.filter((path) => !referencedPaths.has(path));
+    for (const path of deletePhotoFiles(services, unreferencedPaths)) failedPaths.add(path);
+    const deletedPaths = unreferencedPaths.filter((path) => !failedPaths.has(path));
     if (deletedPaths.length === 0) return;
     store.setState({ notebook: dequeueFileDeletions(notebook, deletedPaths) });
     scheduleSave();

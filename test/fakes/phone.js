@@ -11,7 +11,7 @@ import { createFakeImagePicker } from './imagePicker';
  * @param subtleCrypto A Web Crypto SubtleCrypto.
  */
 export function createFakePhone({ disk, platform, user, imageCodec, subtleCrypto }) {
-  // iOS hands over a temporary copy, and Android the user's own file.
+  // iOS returns a temporary copy, and Android the user's own file.
   const pickedFileUri = platform === 'ios' ? `${disk.cacheUri}Inbox/picked` : 'content://documents/picked';
 
   const fileSystem = createFakeFileSystem(disk, async () => {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import Button from '../../components/atoms/Button/Button';
-import Dialog from '../../components/molecules/Dialog/Dialog';
 import { validateOrderForm } from '../../domain/formValidation';
 import { findRecord } from '../../domain/records';
 import { useTranslation } from '../../i18n';
 import { useActions } from '../../store/StoreContext';
+import DeleteDialog from '../shared/DeleteDialog';
 import FormLayout from '../shared/form/FormLayout';
 import FormTextField from '../shared/form/FormTextField';
 import MemoField from '../shared/form/MemoField';
@@ -67,13 +67,9 @@ export default function OrderFormScreen({ navigation, route }) {
       <MemoField control={form.control} />
       <PhotoField {...photoField} />
       {isConfirmingDelete && (
-        <Dialog
-          icon="trash-outline"
-          tone="danger"
+        <DeleteDialog
           title={t('order.deleteTitle')}
           message={form.savedValues.content}
-          dismissLabel={t('common.cancel')}
-          confirmLabel={t('common.delete')}
           onDismiss={() => setIsConfirmingDelete(false)}
           onConfirm={() => form.exitForm(deleteAndClose)}
         />

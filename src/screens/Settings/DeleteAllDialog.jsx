@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import Dialog from '../../components/molecules/Dialog/Dialog';
 import TextField from '../../components/molecules/TextField/TextField';
 import { isConfirmationWord } from '../../domain/formValidation';
 import { useTranslation } from '../../i18n';
+import DeleteDialog from '../shared/DeleteDialog';
 
 export default function DeleteAllDialog({ onDismiss, onConfirm }) {
   const { t } = useTranslation();
@@ -12,14 +12,10 @@ export default function DeleteAllDialog({ onDismiss, onConfirm }) {
   const isConfirmed = isConfirmationWord(typedText, [word, t('settings.deleteAllWordReading')]);
 
   return (
-    <Dialog
+    <DeleteDialog
       hasInput
-      icon="trash-outline"
-      tone="danger"
       title={t('settings.deleteAllTitle')}
       message={t('settings.deleteAllMessage')}
-      dismissLabel={t('common.cancel')}
-      confirmLabel={t('common.delete')}
       onDismiss={onDismiss}
       onConfirm={isConfirmed ? onConfirm : () => setIsRejected(true)}
     >
@@ -29,6 +25,6 @@ export default function DeleteAllDialog({ onDismiss, onConfirm }) {
         autoCapitalize="none"
         onChangeText={setTypedText}
       />
-    </Dialog>
+    </DeleteDialog>
   );
 }

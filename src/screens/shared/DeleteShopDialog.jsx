@@ -1,8 +1,8 @@
 import { useShallow } from 'zustand/react/shallow';
-import Dialog from '../../components/molecules/Dialog/Dialog';
 import { useTranslation } from '../../i18n';
 import { selectShopOrders } from '../../store/selectors';
 import { useActions, useNotebookStore } from '../../store/StoreContext';
+import DeleteDialog from './DeleteDialog';
 import { describeCounts } from './describeCounts';
 
 /** `onBeforeDelete` lets the caller leave a screen that shows the shop. */
@@ -14,13 +14,9 @@ export default function DeleteShopDialog({ shop, onDismiss, onBeforeDelete = onD
   const contents = describeCounts(t, { orders: orders.length, photos: photoCount });
 
   return (
-    <Dialog
-      icon="trash-outline"
-      tone="danger"
+    <DeleteDialog
       title={t('shop.deleteTitle', { name: shop.name })}
       message={contents ? t('shop.deleteContents', { contents }) : t('shop.deleteEmpty')}
-      dismissLabel={t('common.cancel')}
-      confirmLabel={t('common.delete')}
       onDismiss={onDismiss}
       onConfirm={() => {
         onBeforeDelete();

@@ -19,7 +19,7 @@ const FIELD_FOOTER_HEIGHT = 44;
  * A modal form with Cancel, scrolling fields, and a Save bar that stays above the keyboard.
  *
  * @param form The result of useNotebookForm.
- * @param {boolean} isBusy Holds back Save while a photo is being processed.
+ * @param {boolean} isBusy Disables Save while a photo is being processed.
  * @param secondaryButton Shown beside Save.
  */
 export default function FormLayout({ form, title, isBusy, secondaryButton, children }) {
