@@ -139,6 +139,15 @@ test("opening a shop re-renders no other shop's row", async () => {
   expect(new Set(getInitials.mock.calls.flat())).toEqual(new Set(['C']));
 });
 
+test("pinning in Manual mode re-renders no other shop's row", async () => {
+  await launchWithShops({ sortMode: 'manual' });
+  getInitials.mockClear();
+
+  await performAccessibilityAction(getButton(matchRow('D')), 'Pin');
+
+  expect(new Set(getInitials.mock.calls.flat())).toEqual(new Set(['D']));
+});
+
 describe('search', () => {
   function launchForSearch() {
     const shops = [buildShop({ name: 'Onion Bros' }), buildShop({ id: 'other', name: '松屋', reading: 'まつや' })];

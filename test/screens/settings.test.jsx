@@ -91,6 +91,15 @@ test('Save a backup shares one file, and does not claim that it was saved', asyn
   expect(screen.getByText(/can’t tell whether the file was saved/)).toBeOnTheScreen();
 });
 
+test("a backup's progress does not measure the storage again", async () => {
+  const { services } = await openSettings();
+  const getSize = jest.spyOn(services.notebookStorage, 'getSize');
+
+  await pressButton('Save a backup');
+
+  expect(getSize).not.toHaveBeenCalled();
+});
+
 test('a backup in progress can be cancelled', async () => {
   const { user, services, disk } = await openSettings();
   const { readFile } = services.photoStorage;

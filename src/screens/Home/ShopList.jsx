@@ -9,8 +9,12 @@ import ShopListHeader from './ShopListHeader';
 import ShopRow from './ShopRow';
 import { LIST_BOTTOM_PADDING } from './styles';
 
-function renderShopRow(shopId, moveActions) {
-  return <ShopRow shopId={shopId} moveActions={moveActions} />;
+function renderShopRow(shopId) {
+  return <ShopRow shopId={shopId} />;
+}
+
+function renderDraggableShopRow(shopId) {
+  return <ShopRow shopId={shopId} isDraggable />;
 }
 
 function ShopList({ sections: { pinnedIds, unpinnedIds } }) {
@@ -39,7 +43,6 @@ function ShopList({ sections: { pinnedIds, unpinnedIds } }) {
   const listProps = {
     ref: listRef,
     sections,
-    renderRow: renderShopRow,
     contentContainerStyle: contentStyle,
     keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: 'on-drag',
@@ -47,10 +50,11 @@ function ShopList({ sections: { pinnedIds, unpinnedIds } }) {
   };
 
   return sortMode === 'manual' ? (
-    <SortableList {...listProps} onMove={moveShop} onScroll={trackSortableScroll} />
+    <SortableList {...listProps} renderRow={renderDraggableShopRow} onMove={moveShop} onScroll={trackSortableScroll} />
   ) : (
     <SectionedList
       {...listProps}
+      renderRow={renderShopRow}
       isAnimated
       layoutKey={sortMode}
       onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}

@@ -28,9 +28,9 @@ function getRowSegments(shop, subtitle, parsedQuery) {
 
 /**
  * @param parsedQuery Set in search results, to highlight the match.
- * @param moveActions Set in Manual mode, to show the drag handle.
+ * @param {boolean} isDraggable Set in Manual mode, to show the drag handle.
  */
-function ShopRow({ shopId, parsedQuery, moveActions }) {
+function ShopRow({ shopId, parsedQuery, isDraggable }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
@@ -46,7 +46,7 @@ function ShopRow({ shopId, parsedQuery, moveActions }) {
       <Touchable
         isRow
         label={joinLabel(shop.name, joinSegments(segments.subtitle), countLabel)}
-        style={[styles.row, moveActions && styles.rowBesideHandle]}
+        style={[styles.row, isDraggable && styles.rowBesideHandle]}
         {...getShopPressProps(shop, usualCount > 0)}
       >
         <Avatar shop={shop} />
@@ -63,7 +63,7 @@ function ShopRow({ shopId, parsedQuery, moveActions }) {
           <Badge label={countLabel} tone={usualCount > 0 ? 'primary' : 'textSecondary'} />
         </View>
       </Touchable>
-      {moveActions && <DragHandle name={shop.name} moveActions={moveActions} />}
+      {isDraggable && <DragHandle name={shop.name} />}
     </Card>
   );
 }

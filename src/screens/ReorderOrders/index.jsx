@@ -26,14 +26,14 @@ export default function ReorderOrdersScreen({ route }) {
     .filter(({ rows }) => rows.length > 0)
     .map((section) => ({ ...section, rows: section.rows.map((order) => order.id) }));
 
-  function renderRow(orderId, moveActions) {
+  function renderRow(orderId) {
     const { content } = ordersById.get(orderId);
     return (
       <Card style={styles.row}>
         <AppText testID="order-content" variant="headline" numberOfLines={2} style={styles.content}>
           {content}
         </AppText>
-        <DragHandle name={content} moveActions={moveActions} />
+        <DragHandle name={content} />
       </Card>
     );
   }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/atoms/AppText/AppText';
 import Card from '../../components/atoms/Card/Card';
@@ -24,7 +25,7 @@ function Figure({ name, value }) {
 }
 
 /** Four figures in one row, or in two rows of two where they do not fit. */
-export default function StorageSummary() {
+function StorageSummary() {
   const styles = useStyles();
   const { measureStorage } = useActions();
   const { shops, orders, photos } = useNotebookStore((state) => state.notebook);
@@ -44,3 +45,6 @@ export default function StorageSummary() {
     </Card>
   );
 }
+
+// measureStorage reads the disk, and Settings renders again at each progress update of a backup.
+export default memo(StorageSummary);

@@ -8,6 +8,7 @@ import { announceMessage } from '../../../utils/accessibility';
 import { useServices } from '../../../utils/ServicesContext';
 import { flattenSections } from '../SectionedList/SectionedList';
 import SectionHeader from '../SectionHeader/SectionHeader';
+import { MoveActionsContext } from './DragHandle';
 
 const DRAGGED_CELL_STYLE = { opacity: 0.96 };
 
@@ -24,7 +25,7 @@ function createItems(sections) {
  * A virtualized list whose rows can be dragged within their section. A drop beyond the section lands at its edge.
  *
  * @param {{ key: string, header: object, rows: string[] }[]} sections As for SectionedList; each row is an id.
- * @param renderRow Takes (id, moveActions). The row passes moveActions to its DragHandle.
+ * @param renderRow Takes an id, and returns a row that contains a DragHandle.
  * @param onMove Takes (id, toIndex), where toIndex is an index within the section.
  */
 export default function SortableList({ sections, renderRow, onMove, ...listProps }) {
@@ -66,7 +67,11 @@ export default function SortableList({ sections, renderRow, onMove, ...listProps
       windowSize={5}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) =>
-        item.header ? <SectionHeader {...item.header} /> : renderRow(item.id, getMoveActions(item))
+        item.header ? (
+          <SectionHeader {...item.header} />
+        ) : (
+          <MoveActionsContext value={getMoveActions(item)}>{renderRow(item.id)}</MoveActionsContext>
+        )
       }
       onDragStart={() => {
         'worklet';
